@@ -3,8 +3,8 @@ import type { Species, SpeciesStatus, TopList } from '@/lib/catalog/types';
 import type { SpeciesRow } from './referenceTables';
 
 /** Added to every route count, so that coastal and wetland birds, which the routes miss, still compete. */
-const ROUTE_COUNT_OFFSET = 30;
-const ROUTE_COUNT_EXPONENT = 0.4;
+const ROUTE_COUNT_OFFSET = 80;
+const ROUTE_COUNT_EXPONENT = 0.5;
 
 /** Everyday birds that the route table omits, or that live in towns, on farms or on coasts with few routes. */
 const PINNED_TOP_100_IDS: ReadonlySet<string> = new Set([
@@ -12,7 +12,9 @@ const PINNED_TOP_100_IDS: ReadonlySet<string> = new Set([
   'columba-livia',
   'curruca-communis',
   'curruca-curruca',
+  'delichon-urbicum',
   'larus-marinus',
+  'passer-domesticus',
   'phasianus-colchicus',
   'somateria-mollissima',
 ]);

@@ -28,8 +28,8 @@ export const ADDITIONAL_FORMER_NAMES: Readonly<Record<string, readonly string[]>
   'Podiceps auritus': ['Slavonian Grebe'],
 };
 
-/** Dyntaxa ids that cover more than one species of the list: the former sädgås and rostgumpsvala. */
-export const AMBIGUOUS_TAXON_IDS: ReadonlySet<number> = new Set([100009, 205748]);
+/** Dyntaxa ids that cover more than one species of the list: the former sädgås and rostgumpsvala, and a flycatcher genus pair. */
+export const AMBIGUOUS_TAXON_IDS: ReadonlySet<number> = new Set([100009, 205748, 6006020]);
 
 /** The current species of each lumped species name. */
 export const LUMPED_SCIENTIFIC_NAMES: Readonly<Record<string, string>> = {

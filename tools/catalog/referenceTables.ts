@@ -63,18 +63,18 @@ export interface TaxonomyTables {
   dyntaxa: DyntaxaRow[];
 }
 
-/** Reads `<referenceDirectory>/species/<fileName>`, an unquoted tab-separated table with a header row. */
-export function readTable<Row>(referenceDirectory: string, fileName: string, rowSchema: z.ZodType<Row>): Row[] {
-  const content = readFileSync(path.join(referenceDirectory, 'species', fileName), 'utf8');
+/** Reads an unquoted tab-separated table with a header row. */
+export function readTable<Row>(referenceDirectory: string, relativePath: string, rowSchema: z.ZodType<Row>): Row[] {
+  const content = readFileSync(path.join(referenceDirectory, relativePath), 'utf8');
   return z.array(rowSchema).parse(parse(content, { columns: true, delimiter: '\t', quote: false }));
 }
 
 export function readTaxonomyTables(referenceDirectory: string): TaxonomyTables {
   return {
-    species: readTable(referenceDirectory, 'species.tsv', speciesRowSchema),
-    aliases: readTable(referenceDirectory, 'species_aliases.tsv', aliasRowSchema),
-    subspecies: readTable(referenceDirectory, 'subspecies.tsv', subspeciesRowSchema),
-    dyntaxa: readTable(referenceDirectory, 'dyntaxa_birds_2022.tsv', dyntaxaRowSchema),
+    species: readTable(referenceDirectory, 'species/species.tsv', speciesRowSchema),
+    aliases: readTable(referenceDirectory, 'species/species_aliases.tsv', aliasRowSchema),
+    subspecies: readTable(referenceDirectory, 'species/subspecies.tsv', subspeciesRowSchema),
+    dyntaxa: readTable(referenceDirectory, 'species/dyntaxa_birds_2022.tsv', dyntaxaRowSchema),
   };
 }
 
