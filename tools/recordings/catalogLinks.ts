@@ -1,5 +1,5 @@
-import type { Species } from '@/lib/catalog/types';
-import type { RecordingSources } from '@/lib/recordings/types';
+import type { Species } from '../../lib/catalog/types';
+import type { RecordingSources } from '../../lib/recordings/types';
 import { getManifestCredit, getSoundKey, type ManifestEntry } from './manifest';
 
 export function buildRecordingSources(manifest: readonly ManifestEntry[]): RecordingSources {

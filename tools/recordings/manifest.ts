@@ -2,7 +2,7 @@ import { readFile } from 'node:fs/promises';
 
 import { z } from 'zod';
 
-import { RECORDING_TYPES, type RecordingCredit, type RecordingType } from '@/lib/recordings/types';
+import { RECORDING_TYPES, type RecordingCredit, type RecordingType } from '../../lib/recordings/types';
 import { resolveProjectPath } from '../catalog/projectFiles';
 import { getErrorMessage } from './errors';
 import { MANIFEST_PATH } from './paths';

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { RECORDING_TYPES, type RecordingType } from '@/lib/recordings/types';
+import { RECORDING_TYPES, type RecordingType } from '../../lib/recordings/types';
 import { licenseSchema, manifestSchema, type ManifestEntry } from './manifest';
 import { findSpeciesId, type NamedSpecies } from './speciesNames';
 

@@ -1,4 +1,4 @@
-import type { Species } from '@/lib/catalog/types';
+import type { Species } from '../../lib/catalog/types';
 
 export type NamedSpecies = Pick<Species, 'id' | 'scientificName'>;
 
