@@ -1,0 +1,25 @@
+import speciesCatalog from '@/assets/catalog/species.json';
+import taxonIndex from '@/assets/catalog/taxon-index.json';
+import type { Species } from '@/lib/catalog/types';
+import { toCalendarDate } from '@/lib/dates';
+
+import { convertSheets } from './convertSheets';
+import { readSheets } from './readSheets';
+import { createSpeciesMatcher } from './speciesMatcher';
+import type { ParsedObservationFile, ParseOptions } from './types';
+
+/**
+ * Reads an Artportalen, eBird or Blåhake export, a spreadsheet or a list of species names.
+ * Rejects with an `ImportError` when the file as a whole cannot be read.
+ *
+ * This module pulls in the taxon index and the file libraries, so the app loads it with `import()`.
+ */
+export async function parseObservationFile(
+  bytes: Uint8Array,
+  fileName: string,
+  options: ParseOptions = {},
+): Promise<ParsedObservationFile> {
+  const sheets = await readSheets(bytes, fileName);
+  const matchSpecies = createSpeciesMatcher(speciesCatalog as Species[], taxonIndex);
+  return convertSheets(sheets, matchSpecies, { ...options, today: options.today ?? toCalendarDate(new Date()) });
+}
