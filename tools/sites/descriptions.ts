@@ -1,5 +1,5 @@
-import type { Language, Site, Town } from '@/lib/catalog/types';
-import { getDistanceKm } from '@/lib/geography';
+import type { Language, Site, Town } from '../../lib/catalog/types';
+import { getDistanceKm } from '../../lib/geography';
 import { findNearest, getCompassOctant } from './geometry';
 import type { SiteRow } from './reference';
 
@@ -43,7 +43,7 @@ const COMPASS_DIRECTIONS: Record<Language, string[]> = {
   en: ['north', 'north-east', 'east', 'south-east', 'south', 'south-west', 'west', 'north-west'],
 };
 
-/** Names that end in a consonant but take no genitive s, or change, before "kommun". */
+/** Exceptions to the rule that a final consonant other than s or x takes a genitive s before "kommun". */
 const IRREGULAR_MUNICIPALITY_LABELS: Record<string, string> = {
   Falun: 'i Falu kommun',
   Gotland: 'på Gotland',
@@ -51,7 +51,7 @@ const IRREGULAR_MUNICIPALITY_LABELS: Record<string, string> = {
 };
 
 export function formatSwedishMunicipality(municipality: string): string {
-  const genitiveSuffix = /[aeiouyåäös]$/.test(municipality) ? '' : 's';
+  const genitiveSuffix = /[aeiouyåäösx]$/.test(municipality) ? '' : 's';
   return IRREGULAR_MUNICIPALITY_LABELS[municipality] ?? `i ${municipality}${genitiveSuffix} kommun`;
 }
 

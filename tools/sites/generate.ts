@@ -1,4 +1,4 @@
-import type { Site } from '@/lib/catalog/types';
+import type { Site } from '../../lib/catalog/types';
 import { readFileSync } from 'node:fs';
 import { resolveProjectPath, writeJsonLines } from '../catalog/projectFiles';
 import { getReferenceDirectoryArgument } from '../catalog/referenceTables';

@@ -1,5 +1,5 @@
-import type { Coordinates } from '@/lib/catalog/types';
-import { getDistanceKm } from '@/lib/geography';
+import type { Coordinates } from '../../lib/catalog/types';
+import { getDistanceKm } from '../../lib/geography';
 
 /** Returns the compass octant of `target` as seen from `origin`: 0 is north, 2 is east. */
 export function getCompassOctant(origin: Coordinates, target: Coordinates): number {

@@ -1,4 +1,4 @@
-import type { Site } from '@/lib/catalog/types';
+import type { Site } from '../../lib/catalog/types';
 import { createSlug } from './names';
 
 export type SiteDraft = Omit<Site, 'id'>;

@@ -1,5 +1,5 @@
-import type { Coordinates, Town } from '@/lib/catalog/types';
-import { getDistanceKm, isWithinRadius } from '@/lib/geography';
+import type { Coordinates, Town } from '../../lib/catalog/types';
+import { getDistanceKm, isWithinRadius } from '../../lib/geography';
 import { findNearest } from './geometry';
 import { getNameKey, isRegisterName } from './names';
 import type { GazetteerRow, SiteRow } from './reference';
@@ -7,6 +7,7 @@ import type { GazetteerRow, SiteRow } from './reference';
 const RESERVE_SHARE = 0.25;
 const MIN_RESERVES_PER_MUNICIPALITY = 4;
 const DUPLICATE_RADIUS_KM = 20;
+const ADJACENT_AREA_RADIUS_KM = 0.25;
 const WATER_RADIUS_KM = 1;
 const TOWN_RADIUS_KM = 8;
 
@@ -14,6 +15,7 @@ const WETLAND_NAME_PATTERN =
   /(sjön?|sjöarna|viken?|fjärden|fjorden|kile|träsk(et)?|mad(en|er|erna)?|ängar(na)?|våtmark(en)?|dammar(na)?|delta(t)?|mynning(en)?|udden?|skärgård(en)?|öarna|kusten|strand(en)?|stränder|rev(et)?|alvar(et)?)s?($|[ -])/i;
 const MIRE_OR_ISLAND_NAME_PATTERN =
   /(mossen?|myr(en|an|arna)?|kärr(et)?|flon|kölen|vuoma|ape|holm(en|e|arna)|skär(et|en)?|ön?|näs(et)?|hed(en)?|fjäll(et|en)?)s?($|[ -])/i;
+const MERGEABLE_AREA_TYPES = ['nature_reserve', 'bird_sanctuary'];
 const WATER_FEATURE_TYPES = ['lake', 'bay', 'bog', 'island', 'point', 'peninsula'];
 
 /** Of two rows for the same area, the one whose type comes first is kept. */
@@ -27,10 +29,12 @@ const MANDATORY_TYPES: SiteRow['type'][] = [
   'bird_sanctuary',
 ];
 
-type NamedLocation = Coordinates & { name: string; municipality: string };
+type NamedLocation = Coordinates & { name: string; type: string; municipality: string };
 
 function isDuplicate(first: NamedLocation, second: NamedLocation): boolean {
   if (first.lat === second.lat && first.lng === second.lng) return true;
+  const isSameAreaType = first.type === second.type && MERGEABLE_AREA_TYPES.includes(first.type);
+  if (isSameAreaType && isWithinRadius(first, second, ADJACENT_AREA_RADIUS_KM)) return true;
   const isNear = first.municipality === second.municipality || isWithinRadius(first, second, DUPLICATE_RADIUS_KM);
   return isNear && getNameKey(first.name) === getNameKey(second.name);
 }

@@ -1,4 +1,4 @@
-import type { Site, SiteType, Town } from '@/lib/catalog/types';
+import type { Site, SiteType, Town } from '../../lib/catalog/types';
 import { composeDescriptions } from './descriptions';
 import { findSourceRow, type FeaturedEntry } from './featured';
 import { assignIds, disambiguateNames, type SiteDraft } from './identifiers';

@@ -1,4 +1,4 @@
-import type { Town } from '@/lib/catalog/types';
+import type { Town } from '../../lib/catalog/types';
 import { type CityRecord, readSwedishCities } from './cities';
 import excludedTowns from './excluded-towns.json';
 import { findNearest } from './geometry';
@@ -23,14 +23,14 @@ function isLandmark({ featureCode, population }: CityRecord): boolean {
 function createTown(record: CityRecord, gazetteerRows: GazetteerRow[]): Town {
   const coordinates = { lat: record.latitude, lng: record.longitude };
   return {
-    // The data set spells one town "Tollarp1".
-    name: record.name.replace(/\d+$/, ''),
+    name: record.name,
     ...coordinates,
     ...getMunicipality(record.admin2Code || findNearest(coordinates, gazetteerRows).municipality),
     population: record.population,
   };
 }
 
+/** `excludedTowns` maps GeoNames ids to names: duplicates, and hamlets that carry a namesake's population. */
 export function buildTowns(gazetteerRows: GazetteerRow[]): TownCatalog {
   const records = readSwedishCities()
     .filter((record) => !(record.geonameId in excludedTowns))
