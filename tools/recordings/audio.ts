@@ -10,7 +10,7 @@ const BIT_RATE = '44k';
 const CUTOFF_HZ = 12_000;
 /** Removes wind rumble and keeps the Bittern's boom, at about 150 Hz. */
 const HIGH_PASS_FILTER = 'highpass=f=100,highpass=f=100';
-const PEAK_LIMIT_DECIBELS = -2;
+const PEAK_LIMIT_DECIBELS = -3;
 const MAX_LIMITING_DECIBELS = 6;
 const SILENCE_LUFS = -70;
 const FADE_SECONDS = 0.05;
