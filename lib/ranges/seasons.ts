@@ -12,6 +12,7 @@ export type SeasonSpan = { kind: 'all_year' } | { kind: 'months'; firstMonth: nu
 const MONTH_COUNT = 12;
 /** A month belongs to the main season from this percentage of the peak month. */
 const MAIN_SEASON_PERCENT = 7;
+const MIN_ABSENCE_MONTH_COUNT = 2;
 
 export function getSeasonOfMonth(month: number): Season {
   const season = SEASONS.find((candidate) => SEASON_MONTHS[candidate].includes(month));
@@ -37,6 +38,7 @@ export function getInitialSeason(range: SwedishRange, month: number): Season {
  */
 export function getMainSeasonSpan(range: SwedishRange): SeasonSpan | null {
   if (range.kind === 'points') return null;
+  if (range.isSedentary) return { kind: 'all_year' };
 
   let longestGap = { startIndex: 0, length: 0 };
   let gapLength = 0;
@@ -46,7 +48,7 @@ export function getMainSeasonSpan(range: SwedishRange): SeasonSpan | null {
     if (gapLength > longestGap.length) longestGap = { startIndex: index - gapLength + 1, length: gapLength };
   });
 
-  if (longestGap.length === 0) return { kind: 'all_year' };
+  if (longestGap.length < MIN_ABSENCE_MONTH_COUNT) return { kind: 'all_year' };
   return {
     kind: 'months',
     firstMonth: ((longestGap.startIndex + longestGap.length) % MONTH_COUNT) + 1,

@@ -26,6 +26,8 @@ export interface RangeSummary {
 /** A species with enough reports for a smooth surface. */
 export interface SurfaceRange {
   kind: 'surface';
+  /** The species does not migrate, so a low month reflects the observers and not the bird. */
+  isSedentary: boolean;
   /** Share of all bird reports by month, in percent of the peak month. */
   months: number[];
   /** `contours` has one string of encoded rings per range class. */

@@ -13,6 +13,8 @@ const PINNED_TOP_100_IDS: ReadonlySet<string> = new Set([
   'curruca-communis',
   'curruca-curruca',
   'delichon-urbicum',
+  'fulica-atra',
+  'haematopus-ostralegus',
   'larus-marinus',
   'passer-domesticus',
   'phasianus-colchicus',

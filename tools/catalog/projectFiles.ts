@@ -8,7 +8,7 @@ export function resolveProjectPath(relativePath: string): string {
 }
 
 /** Replaces the file atomically, so that a running bundler never reads a partial file. */
-function writeProjectFile(relativePath: string, content: string): void {
+export function writeProjectFile(relativePath: string, content: string): void {
   const outputPath = resolveProjectPath(relativePath);
   const temporaryPath = `${outputPath}.${process.pid}.tmp`;
   mkdirSync(path.dirname(outputPath), { recursive: true });

@@ -65,7 +65,8 @@ export interface TaxonomyTables {
 
 /** Reads an unquoted tab-separated table with a header row. */
 export function readTable<Row>(referenceDirectory: string, relativePath: string, rowSchema: z.ZodType<Row>): Row[] {
-  const content = readFileSync(path.join(referenceDirectory, relativePath), 'utf8');
+  // The list has names in decomposed Unicode, such as snögås.
+  const content = readFileSync(path.join(referenceDirectory, relativePath), 'utf8').normalize('NFC');
   return z.array(rowSchema).parse(parse(content, { columns: true, delimiter: '\t', quote: false }));
 }
 

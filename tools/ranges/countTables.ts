@@ -6,6 +6,7 @@ export const MONTHS = Array.from({ length: 12 }, (_, index) => index + 1);
 
 export interface Municipality {
   code: string;
+  name: string;
   countyCode: string;
   lat: number;
   lng: number;
@@ -47,11 +48,13 @@ function parseMonthlyCounts(row: Record<string, unknown>): number[] {
 const municipalitySchema = z
   .looseObject({
     municipality_code: z.string().length(4),
+    municipality: z.string(),
     centroid_latitude: z.coerce.number(),
     centroid_longitude: z.coerce.number(),
   })
   .transform((row): Municipality => ({
     code: row.municipality_code,
+    name: row.municipality,
     countyCode: row.municipality_code.slice(0, 2),
     lat: row.centroid_latitude,
     lng: row.centroid_longitude,
