@@ -11,7 +11,7 @@ import {
   type SurfaceRange,
 } from '@/lib/ranges/types';
 
-import { MONTHS, sumMonths, sumValues, type CountTables, type SpeciesCounts } from './countTables';
+import { getRecurringCount, MONTHS, sumMonths, sumValues, type CountTables, type SpeciesCounts } from './countTables';
 import { findNearest, type LandGrid } from './landGrid';
 import { ORIGIN_REGION_IDS } from './origins';
 import { createSurfaceEstimator } from './reportSurface';
@@ -28,15 +28,19 @@ function mapSeasons<Value>(getValue: (season: Season) => Value): Record<Season, 
   return Object.fromEntries(SEASONS.map((season) => [season, getValue(season)])) as Record<Season, Value>;
 }
 
-function countReports(counts: SpeciesCounts, months: readonly number[]): number {
-  return sumValues([...counts.values()].map(({ monthlyCounts }) => sumMonths(monthlyCounts, months)));
-}
+type ReportCounter = (counts: SpeciesCounts, months: readonly number[]) => number;
 
-function getMonthlyPercentages(counts: SpeciesCounts, { municipalities }: LandGrid): number[] {
+const countReports: ReportCounter = (counts, months) =>
+  sumValues([...counts.values()].map(({ monthlyCounts }) => sumMonths(monthlyCounts, months)));
+
+const countRecurringReports: ReportCounter = (counts, months) =>
+  sumValues([...counts.values()].map((municipalityCounts) => getRecurringCount(municipalityCounts, months)));
+
+function getMonthlyPercentages(counts: SpeciesCounts, grid: LandGrid, countMonth: ReportCounter): number[] {
   const shares = MONTHS.map(
     (month) =>
-      countReports(counts, [month]) /
-      sumValues(municipalities.map(({ monthlyTotals }) => sumMonths(monthlyTotals, [month]))),
+      countMonth(counts, [month]) /
+      sumValues(grid.municipalities.map(({ monthlyTotals }) => sumMonths(monthlyTotals, [month]))),
   );
   return shares.map((share) => Math.round((100 * share) / Math.max(...shares)));
 }
@@ -56,7 +60,7 @@ function buildPointRange(counts: SpeciesCounts, grid: LandGrid): PointRange {
     const cells = new Set(reporting.map(({ point }) => findNearest(grid.cells, point)));
     return { ...summarizePoints(reporting), points: encodePoints([...cells].map(({ point }) => point)) };
   });
-  return { kind: 'points', months: getMonthlyPercentages(counts, grid), seasons };
+  return { kind: 'points', months: getMonthlyPercentages(counts, grid, countReports), seasons };
 }
 
 export function buildRanges(allSpecies: readonly Species[], tables: CountTables, grid: LandGrid): RangeTable {
@@ -76,7 +80,12 @@ export function buildRanges(allSpecies: readonly Species[], tables: CountTables,
       const isEmpty = contours.every((contour) => contour === '');
       return { ...(isEmpty ? summarizePoints([]) : summarizeSurface(grid.cells, shares)), contours };
     });
-    return { kind: 'surface', isSedentary, months: getMonthlyPercentages(counts, grid), seasons };
+    return {
+      kind: 'surface',
+      isSedentary,
+      months: getMonthlyPercentages(counts, grid, countRecurringReports),
+      seasons,
+    };
   };
 
   const buildRange = (species: Species): SpeciesRange => {
