@@ -1,0 +1,8 @@
+import { Module } from '@nestjs/common';
+import { AuthModule } from '../auth/auth.module.js';
+import { SightingsModule } from '../sightings/sightings.module.js';
+import { AccountController } from './account.controller.js';
+import { AccountService } from './account.service.js';
+
+@Module({ imports: [AuthModule, SightingsModule], controllers: [AccountController], providers: [AccountService] })
+export class AccountModule {}

@@ -1,0 +1,30 @@
+import { Injectable } from '@nestjs/common';
+import { DataSource } from 'typeorm';
+import { SignInService } from '../auth/sign-in.service.js';
+import { acquireAdvisoryLock } from '../database/advisory-locks.js';
+import { SharingService } from '../sightings/sharing.service.js';
+import { lockUser } from './lock-user.js';
+import { User } from './user.entity.js';
+
+@Injectable()
+export class AccountService {
+  constructor(
+    private readonly dataSource: DataSource,
+    private readonly signIn: SignInService,
+    private readonly sharing: SharingService,
+  ) {}
+
+  async deleteAccount(userId: string): Promise<void> {
+    await this.dataSource.transaction(async (transaction) => {
+      // The challenge is locked before the user, in the same order as sign-in locks them.
+      const user = await transaction.findOneBy(User, { id: userId });
+      if (user) await this.signIn.deleteAddressRows(transaction, user.email);
+      await lockUser(transaction, userId);
+      // No alert may be created for the user while the rows are deleted.
+      await acquireAdvisoryLock(transaction, 'alertEvents');
+      await this.sharing.withdrawAllSightings(transaction, userId);
+      // Every other row of the user cascades from this one.
+      await transaction.delete(User, { id: userId });
+    });
+  }
+}

@@ -1,0 +1,12 @@
+export function countCodePoints(text: string): number {
+  return Array.from(text).length;
+}
+
+export function truncateToCodePoints(text: string, maxCodePointCount: number): string {
+  return Array.from(text).slice(0, maxCodePointCount).join('');
+}
+
+/** PostgreSQL's text type holds neither NUL nor a lone surrogate. */
+export function isStorableText(text: string): boolean {
+  return text.isWellFormed() && !text.includes('\0');
+}

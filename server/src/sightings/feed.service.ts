@@ -1,0 +1,56 @@
+import { Injectable } from '@nestjs/common';
+import { DataSource } from 'typeorm';
+import { RARITY_RANKS } from '../catalog/catalog.js';
+import { Clock } from '../common/clock.js';
+import { buildDistanceKmSql, getBoundingBox } from '../common/geography.js';
+import { getSwedishDate } from '../common/time.js';
+import type { NearbySighting, SightingsQuery } from './dto/sightings.dto.js';
+import { mergeRepeats } from './merge-repeats.js';
+
+export const RECENT_DAY_COUNT = 7;
+const MAX_FEED_ROW_COUNT = 1000;
+
+const NEAREST_SIGHTINGS_SQL = `
+  SELECT id AS "sightingId", species_id AS "speciesId", to_char(observed_on::timestamp, 'YYYY-MM-DD') AS "observedOn",
+    lat, lng, place_name AS "placeName", count
+  FROM (
+    SELECT *, ${buildDistanceKmSql('$1', '$2', 'lat', 'lng')} AS distance_km FROM sightings
+    WHERE rarity_rank = $4 AND observed_on = ANY ($5::date[]) AND lat BETWEEN $6 AND $7 AND lng BETWEEN $8 AND $9
+    ORDER BY distance_km, observed_on DESC, id LIMIT $10
+  ) AS nearest
+  WHERE distance_km <= $3
+  ORDER BY distance_km, observed_on DESC, id`;
+
+@Injectable()
+export class FeedService {
+  constructor(
+    private readonly dataSource: DataSource,
+    private readonly clock: Clock,
+  ) {}
+
+  /** Reads one rarity class at a time, so the many common birds are not read once rarer ones fill the feed. */
+  async listNearbySightings(query: SightingsQuery): Promise<NearbySighting[]> {
+    const today = this.clock.getNow();
+    // The range includes tomorrow, which a device east of Sweden reaches first.
+    const dates = Array.from({ length: (query.days ?? RECENT_DAY_COUNT) + 1 }, (_, index) =>
+      getSwedishDate(today, 1 - index),
+    );
+    const feed: NearbySighting[] = [];
+    for (const rarityRank of Object.values(RARITY_RANKS)) {
+      if (feed.length === MAX_FEED_ROW_COUNT) break;
+      feed.push(...(await this.listNearestOfRank(query, dates, rarityRank, MAX_FEED_ROW_COUNT - feed.length)));
+    }
+    return feed;
+  }
+
+  private async listNearestOfRank(query: SightingsQuery, dates: string[], rarityRank: number, rowCount: number) {
+    const { south, north, west, east } = getBoundingBox(query, query.radiusKm);
+    // Merging shortens the list by an unknown amount, so the limit grows until enough rows remain.
+    for (let limit = 2 * rowCount + 100; ; limit *= 4) {
+      const parameters = [query.lat, query.lng, query.radiusKm, rarityRank, dates, south, north, west, east, limit];
+      const sightings = await this.dataSource.query<NearbySighting[]>(NEAREST_SIGHTINGS_SQL, parameters);
+      const mergedSightings = mergeRepeats(sightings);
+      if (sightings.length < limit || mergedSightings.length >= rowCount) return mergedSightings.slice(0, rowCount);
+    }
+  }
+}

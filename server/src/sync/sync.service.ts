@@ -1,0 +1,120 @@
+import { Injectable } from '@nestjs/common';
+import { DataSource, type EntityManager } from 'typeorm';
+import { lockUser } from '../account/lock-user.js';
+import { User } from '../account/user.entity.js';
+import { PushDispatcher } from '../alerts/push-dispatcher.js';
+import { createUnauthorizedError } from '../auth/session.service.js';
+import { Clock } from '../common/clock.js';
+import { SharingService } from '../sightings/sharing.service.js';
+import { selectWinningUploads } from './conflict-resolution.js';
+import type { ListRecord, ObservationRecord, Tombstone, VersionedRecord } from './dto/records.dto.js';
+import type { SyncRequest, SyncResponse } from './dto/sync.dto.js';
+import { assignUniqueNames, type NamedList } from './list-names.js';
+import { type Change, listTable, observationTable } from './record-table.js';
+import { validateUpload } from './validate-upload.js';
+
+export const DOWNLOAD_PAGE_SIZE = 1000;
+
+interface RecordSet {
+  observations: (ObservationRecord | Tombstone)[];
+  lists: (ListRecord | Tombstone)[];
+}
+
+@Injectable()
+export class SyncService {
+  constructor(
+    private readonly dataSource: DataSource,
+    private readonly sharing: SharingService,
+    private readonly pushDispatcher: PushDispatcher,
+    private readonly clock: Clock,
+  ) {}
+
+  async syncRecords(userId: string, request: SyncRequest): Promise<SyncResponse> {
+    const { rejectedRecords, ...upload } = validateUpload(request, this.clock.getNow());
+    const winners = await this.storeUpload(userId, upload);
+    const page = await this.readPage(userId, Number(request.cursor ?? 0));
+    return {
+      cursor: String(page.revision),
+      hasMore: page.hasMore,
+      serverTime: this.clock.getNow().toISOString(),
+      observations: mergeById(winners.observations, page.observations),
+      lists: mergeById(winners.lists, page.lists),
+      rejectedRecords,
+    };
+  }
+
+  /** Stores the uploads that win, and returns the winner for every uploaded id. */
+  private async storeUpload(userId: string, upload: RecordSet): Promise<RecordSet> {
+    if (upload.observations.length === 0 && upload.lists.length === 0) return upload;
+
+    const { winners, newAlerts } = await this.dataSource.transaction(async (transaction) => {
+      // The lock makes revisions commit in order, so a cursor never passes a write that is still in flight.
+      const user = await lockUser(transaction, userId);
+      const storedObservations = await observationTable.findByIds(transaction, userId, getIds(upload.observations));
+      const storedLists = await listTable.findByIds(transaction, userId, getIds(upload.lists));
+      const observations = selectWinningUploads(storedObservations, upload.observations);
+      const lists = await this.resolveListNames(transaction, userId, selectWinningUploads(storedLists, upload.lists));
+
+      const listBaseRevision = user.syncRevision + observations.length;
+      await observationTable.upsertRecords(transaction, userId, user.syncRevision, observations);
+      await listTable.upsertRecords(transaction, userId, listBaseRevision, lists);
+      await transaction.update(User, { id: userId }, { syncRevision: listBaseRevision + lists.length });
+
+      return {
+        winners: { observations: mergeById(storedObservations, observations), lists: mergeById(storedLists, lists) },
+        newAlerts: await this.sharing.applyObservationChanges(transaction, user, observations),
+      };
+    });
+    // Not awaited, so that a slow gateway does not delay the response.
+    void this.pushDispatcher.sendAlerts(newAlerts);
+    return winners;
+  }
+
+  private async resolveListNames(transaction: EntityManager, userId: string, changes: RecordSet['lists']) {
+    if (changes.length === 0) return changes;
+    const storedLists = await transaction.query<NamedList[]>(
+      'SELECT id, name FROM custom_lists WHERE user_id = $1 AND NOT is_deleted',
+      [userId],
+    );
+    return assignUniqueNames(storedLists, changes);
+  }
+
+  /** Needs no lock: a record that is rewritten meanwhile moves above `lastRevision` and comes with a later call. */
+  private async readPage(userId: string, cursorRevision: number) {
+    const { manager } = this.dataSource;
+    const user = await manager.findOneBy(User, { id: userId });
+    if (!user) throw createUnauthorizedError();
+    const lastRevision = user.syncRevision;
+    if (cursorRevision === lastRevision) return { revision: lastRevision, hasMore: false, observations: [], lists: [] };
+
+    // A cursor that this account has not reached is not to be trusted, so the download starts again.
+    const afterRevision = cursorRevision > lastRevision ? 0 : cursorRevision;
+    const range = { afterRevision, lastRevision, limit: DOWNLOAD_PAGE_SIZE + 1 };
+    const observations = await observationTable.listChanges(manager, userId, range);
+    const lists = await listTable.listChanges(manager, userId, range);
+
+    const revisions = [...observations, ...lists]
+      .map(({ revision }) => revision)
+      .sort((first, second) => first - second);
+    const firstOmittedRevision = revisions[DOWNLOAD_PAGE_SIZE];
+    const revision = firstOmittedRevision === undefined ? lastRevision : firstOmittedRevision - 1;
+    return {
+      revision,
+      hasMore: revision < lastRevision,
+      observations: getRecordsUpTo(observations, revision),
+      lists: getRecordsUpTo(lists, revision),
+    };
+  }
+}
+
+function getIds(records: VersionedRecord[]): string[] {
+  return records.map(({ id }) => id);
+}
+
+function getRecordsUpTo<Live>(changes: Change<Live>[], lastRevision: number): (Live | Tombstone)[] {
+  return changes.filter(({ revision }) => revision <= lastRevision).map(({ record }) => record);
+}
+
+function mergeById<Synced extends VersionedRecord>(older: Synced[], newer: Synced[]): Synced[] {
+  return [...new Map([...older, ...newer].map((record) => [record.id, record])).values()];
+}

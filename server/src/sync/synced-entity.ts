@@ -1,0 +1,25 @@
+import { Column, ForeignKey, PrimaryColumn } from 'typeorm';
+import { User } from '../account/user.entity.js';
+
+/** The columns common to synced records. In a tombstone, every nullable column is null. */
+export abstract class SyncedEntity {
+  @PrimaryColumn('uuid')
+  @ForeignKey(() => User, { onDelete: 'CASCADE' })
+  userId: string;
+
+  @PrimaryColumn('uuid')
+  id: string;
+
+  /** Order of the latest write among the user's observations and lists. */
+  @Column('bigint')
+  revision: string;
+
+  @Column('boolean')
+  isDeleted: boolean;
+
+  @Column('timestamptz', { nullable: true })
+  createdAt: Date | null;
+
+  @Column('timestamptz')
+  updatedAt: Date;
+}
