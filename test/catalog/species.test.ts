@@ -61,6 +61,7 @@ describe('the species catalogue', () => {
 
   it.each([
     ['gråkråka', 'corvus-corone'],
+    ['Carrion Crow', 'corvus-corone'],
     ['snösiska', 'acanthis-flammea'],
     ['brunsiska', 'acanthis-flammea'],
     ['amerikansk kricka', 'anas-crecca'],

@@ -1,6 +1,11 @@
 import type { RedListStatus, Species, SpeciesStatus } from '@/lib/catalog/types';
 
-import { ADDITIONAL_SENSITIVE_GRID_KM, STATUS_CORRECTIONS, SWEDISH_NAME_CORRECTIONS } from './corrections';
+import {
+  ADDITIONAL_SENSITIVE_GRID_KM,
+  ENGLISH_NAME_CORRECTIONS,
+  STATUS_CORRECTIONS,
+  SWEDISH_NAME_CORRECTIONS,
+} from './corrections';
 import { FAMILY_ENGLISH_NAMES } from './familyNames';
 import { createFormerNameLister } from './formerNames';
 import { getRarityClass } from './rarityClass';
@@ -14,6 +19,14 @@ const STATUS_BY_CODE: Record<SpeciesRow['status_code'], SpeciesStatus | null> = 
   R: 'rarity',
   '': null,
 };
+
+function correctNames(row: SpeciesRow): SpeciesRow {
+  return {
+    ...row,
+    swedish_name: SWEDISH_NAME_CORRECTIONS[row.scientific_name] ?? row.swedish_name,
+    english_name: ENGLISH_NAME_CORRECTIONS[row.scientific_name] ?? row.english_name,
+  };
+}
 
 function createSlug(scientificName: string): string {
   return (
@@ -60,9 +73,10 @@ function findExistingSpecies(row: SpeciesRow, existingSpecies: readonly Species[
 
 /** Builds the catalogue. Ids, illustration keys and sound keys carry over from `existingSpecies`. */
 export function buildSpecies(tables: TaxonomyTables, existingSpecies: readonly Species[]): Species[] {
-  const listFormerNames = createFormerNameLister(tables.species, tables.aliases);
+  const rows = tables.species.map(correctNames);
+  const listFormerNames = createFormerNameLister(rows, tables.aliases);
 
-  return sortTaxonomically(tables.species).map((row, index) => {
+  return sortTaxonomically(rows).map((row, index) => {
     const existing = findExistingSpecies(row, existingSpecies);
     const id = existing?.id ?? createSlug(row.scientific_name);
     const status = STATUS_CORRECTIONS[row.scientific_name] ?? STATUS_BY_CODE[row.status_code];
@@ -72,7 +86,7 @@ export function buildSpecies(tables: TaxonomyTables, existingSpecies: readonly S
 
     return {
       id,
-      swedishName: SWEDISH_NAME_CORRECTIONS[row.scientific_name] ?? row.swedish_name,
+      swedishName: row.swedish_name,
       englishName: row.english_name,
       scientificName: row.scientific_name,
       formerNames: listFormerNames(row),

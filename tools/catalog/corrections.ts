@@ -6,6 +6,11 @@ export const SWEDISH_NAME_CORRECTIONS: Readonly<Record<string, string>> = {
   'Chloris ambigua': 'svarthuvad grönfink',
 };
 
+/** The crow that lives in Sweden is the hooded form. */
+export const ENGLISH_NAME_CORRECTIONS: Readonly<Record<string, string>> = {
+  'Corvus corone': 'Hooded Crow',
+};
+
 export const STATUS_CORRECTIONS: Readonly<Record<string, SpeciesStatus>> = {
   'Falco vespertinus': 'scarce_visitor',
 };
@@ -16,7 +21,7 @@ export const ADDITIONAL_SENSITIVE_GRID_KM: Readonly<Record<string, number>> = {
 
 /** Lumped taxa and everyday names that the alias table lacks. */
 export const ADDITIONAL_FORMER_NAMES: Readonly<Record<string, readonly string[]>> = {
-  'Corvus corone': ['gråkråka', 'svartkråka', 'Hooded Crow', 'Carrion Crow', 'Corvus cornix'],
+  'Corvus corone': ['gråkråka', 'svartkråka', 'Carrion Crow', 'Corvus cornix'],
   'Acanthis flammea': ['snösiska', 'brunsiska', 'Common Redpoll', 'Arctic Redpoll', 'Lesser Redpoll'],
   'Anas crecca': ['amerikansk kricka', 'Anas carolinensis'],
   'Anser fabalis': ['sädgås', 'Bean Goose'],
