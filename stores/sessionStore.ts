@@ -6,8 +6,13 @@ import type { Session } from '@/services/api/Session';
 
 import type { Container, StoreFactory } from './container';
 
-export const createSessionStore: StoreFactory<{ session: Session | null }> = () =>
-  createStore<{ session: Session | null }>(() => ({ session: null }));
+interface SessionState {
+  /** Null for a guest. Only the account store changes it. */
+  session: Session | null;
+}
+
+export const createSessionStore: StoreFactory<SessionState> = () =>
+  createStore<SessionState>(() => ({ session: null }));
 
 export function providePublicClient({ adapters }: Container): AxiosInstance {
   return createPublicClient(adapters.apiUrl);

@@ -18,6 +18,7 @@ export async function refreshTokens(publicClient: AxiosInstance, refreshToken: s
   return (await publicClient.post<Schemas['AuthTokens']>('/auth/refresh', body)).data;
 }
 
-export async function logOut(authenticatedClient: AxiosInstance): Promise<void> {
-  await authenticatedClient.post('/auth/logout');
+/** Takes the token itself, because the session has already ended on the device. */
+export async function logOut(publicClient: AxiosInstance, accessToken: string): Promise<void> {
+  await publicClient.post('/auth/logout', undefined, { headers: { Authorization: `Bearer ${accessToken}` } });
 }

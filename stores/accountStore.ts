@@ -1,0 +1,181 @@
+import { createStore } from 'zustand';
+
+import type { Language } from '@/lib/catalog/types';
+import { deleteAccount } from '@/services/api/account';
+import { requestCode, verifyCode } from '@/services/api/auth';
+import { createSignedOutError, Session } from '@/services/api/Session';
+import { retireStoredTokens, revokeQueuedSessions } from '@/services/api/sessionRevocation';
+import { deleteTokens, writeTokens } from '@/services/api/tokenStorage';
+import { adoptGuestRecords, removeAccountData, removeSyncedData } from '@/services/database/accountData';
+import type { SqlConnection } from '@/services/database/Database';
+import { readUserRecords } from '@/services/database/records';
+import { readStoredValue, writeStoredValue } from '@/services/database/storedValues';
+import { CLOCK_SAMPLE_KEY } from '@/services/sync/clockCorrection';
+import { countUnsyncedRecords } from '@/services/sync/pendingChanges';
+
+import type { StoreFactory } from './container';
+import { createRecordsStore } from './recordsStore';
+import { createSessionStore, provideAuthenticatedClient, providePublicClient } from './sessionStore';
+import { createSyncStore } from './syncStore';
+import { createToastStore } from './toastStore';
+
+const ACCOUNT_STATUS_KEY = 'accountStatus';
+
+export interface ForcedSignOut {
+  email: string;
+  /** The changes that wait on this device for the account to return. */
+  unsyncedCount: number;
+}
+
+/** Who uses the device. SQLite decides this and not the keychain, which on iOS outlives the app. */
+interface AccountStatus {
+  account: { userId: string; email: string } | null;
+  forcedSignOut: ForcedSignOut | null;
+}
+
+const GUEST_STATUS: AccountStatus = { account: null, forcedSignOut: null };
+
+export type SignOutResult = { isSignedOut: true } | { isSignedOut: false; unsyncedCount: number };
+
+interface AccountState {
+  /** Set from a forced sign-out until the next sign-in, or until the user dismisses the notice. */
+  forcedSignOut: ForcedSignOut | null;
+  /** Loads the stored account, or the guest, with their records. Uses no network. */
+  restoreAccount(): Promise<void>;
+  requestCode(email: string, language: Language): Promise<void>;
+  /** Verifies `code` and moves the guest's records to the account. */
+  signIn(email: string, code: string): Promise<void>;
+  /** Syncs and removes the account's data. It refuses while changes would be lost, unless `discardsUnsynced`. */
+  signOut(options: { discardsUnsynced: boolean }): Promise<SignOutResult>;
+  deleteAccount(): Promise<void>;
+  dismissForcedSignOut(): Promise<void>;
+  /** Tells the server about sign-outs that it has not heard of. Never fails. */
+  revokeEndedSessions(): Promise<void>;
+}
+
+export const createAccountStore: StoreFactory<AccountState> = ({ database, adapters: { secureStorage }, resolve }) =>
+  createStore((set, get) => {
+    const sessionStore = resolve(createSessionStore);
+    const publicClient = resolve(providePublicClient);
+    const getSession = () => sessionStore.getState().session;
+
+    function createSession(userId: string, email: string): Session {
+      const session: Session = new Session(userId, email, {
+        publicClient,
+        secureStorage,
+        onExpired: () => forceSignOut(session),
+      });
+      return session;
+    }
+
+    /**
+     * Commits `prepare` together with the status that it returns, and switches the session and the records in the same
+     * step. If `prepare` returns null, the account stays. Resolves to whether it was switched.
+     */
+    async function switchAccount(prepare: (transaction: SqlConnection) => Promise<AccountStatus | null>) {
+      const result = await database.runTransaction(
+        async (transaction) => {
+          const status = await prepare(transaction);
+          if (!status) return null;
+          await writeStoredValue(transaction, null, ACCOUNT_STATUS_KEY, status);
+          return { ...status, records: await readUserRecords(transaction, status.account?.userId ?? null) };
+        },
+        (commit) => {
+          if (!commit) return;
+          const { account, forcedSignOut, records } = commit;
+          getSession()?.end();
+          // A toast's undo action would save the previous user's record for the next one.
+          resolve(createToastStore).getState().hideToast();
+          sessionStore.setState({ session: account && createSession(account.userId, account.email) });
+          resolve(createRecordsStore).setState({ userId: account?.userId ?? null, ...records });
+          set({ forcedSignOut });
+        },
+      );
+      return result !== null;
+    }
+
+    async function forceSignOut(session: Session): Promise<void> {
+      const isSwitched = await switchAccount(async (transaction) => {
+        if (getSession() !== session) return null;
+        // The account may have been deleted on another device, so only what exists nowhere else stays.
+        await removeSyncedData(transaction, session.userId, CLOCK_SAMPLE_KEY);
+        const unsyncedCount = await countUnsyncedRecords(transaction, session.userId);
+        return { account: null, forcedSignOut: { email: session.email, unsyncedCount } };
+      });
+      if (isSwitched) await deleteTokens(secureStorage);
+    }
+
+    return {
+      forcedSignOut: null,
+
+      async restoreAccount() {
+        const status = (await readStoredValue<AccountStatus>(database, null, ACCOUNT_STATUS_KEY)) ?? GUEST_STATUS;
+        const { account, forcedSignOut } = status;
+        // Tokens without an account remain from an earlier installation, or from a crash during sign-in or sign-out.
+        if (!account) await retireStoredTokens(secureStorage);
+        sessionStore.setState({ session: account && createSession(account.userId, account.email) });
+        await resolve(createRecordsStore)
+          .getState()
+          .loadRecords(account?.userId ?? null);
+        set({ forcedSignOut });
+      },
+
+      requestCode: (email, language) => requestCode(publicClient, { email, language }),
+
+      async signIn(email, code) {
+        if (getSession()) throw new Error('signIn requires a guest, but an account is signed in.');
+        const tokens = await verifyCode(publicClient, { email, code });
+        await writeTokens(secureStorage, tokens);
+        await switchAccount(async (transaction) => {
+          await adoptGuestRecords(transaction, tokens.userId);
+          return { account: { userId: tokens.userId, email }, forcedSignOut: null };
+        });
+      },
+
+      async signOut({ discardsUnsynced }) {
+        const session = getSession();
+        if (!session) return { isSignedOut: true };
+        if (!discardsUnsynced && (await countUnsyncedRecords(database, session.userId)) > 0) {
+          await resolve(createSyncStore).getState().syncNow();
+        }
+
+        let unsyncedCount = 0;
+        const isSwitched = await switchAccount(async (transaction) => {
+          if (getSession() !== session) return null;
+          unsyncedCount = await countUnsyncedRecords(transaction, session.userId);
+          if (unsyncedCount > 0 && !discardsUnsynced) return null;
+          await removeAccountData(transaction, session.userId);
+          return GUEST_STATUS;
+        });
+        if (getSession() === session) return { isSignedOut: false, unsyncedCount };
+
+        if (isSwitched) {
+          await retireStoredTokens(secureStorage);
+          void get().revokeEndedSessions();
+        }
+        return { isSignedOut: true };
+      },
+
+      async deleteAccount() {
+        const session = getSession();
+        if (!session) throw createSignedOutError();
+        await deleteAccount(resolve(provideAuthenticatedClient));
+        await switchAccount(async (transaction) => {
+          await removeAccountData(transaction, session.userId);
+          return GUEST_STATUS;
+        });
+        await deleteTokens(secureStorage);
+      },
+
+      async dismissForcedSignOut() {
+        await database.runTransaction(
+          async (transaction) => {
+            if (!getSession()) await writeStoredValue(transaction, null, ACCOUNT_STATUS_KEY, GUEST_STATUS);
+          },
+          () => set({ forcedSignOut: null }),
+        );
+      },
+
+      revokeEndedSessions: () => revokeQueuedSessions(publicClient, secureStorage),
+    };
+  });
