@@ -1,8 +1,13 @@
 import { Module } from '@nestjs/common';
+import { AlertsModule } from '../alerts/alerts.module.js';
 import { AuthModule } from '../auth/auth.module.js';
 import { SightingsModule } from '../sightings/sightings.module.js';
 import { AccountController } from './account.controller.js';
 import { AccountService } from './account.service.js';
 
-@Module({ imports: [AuthModule, SightingsModule], controllers: [AccountController], providers: [AccountService] })
+@Module({
+  imports: [AlertsModule, AuthModule, SightingsModule],
+  controllers: [AccountController],
+  providers: [AccountService],
+})
 export class AccountModule {}

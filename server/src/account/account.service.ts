@@ -1,7 +1,7 @@
 import { Injectable } from '@nestjs/common';
 import { DataSource } from 'typeorm';
+import { AlertRulesService } from '../alerts/alert-rules.service.js';
 import { SignInService } from '../auth/sign-in.service.js';
-import { acquireAdvisoryLock } from '../database/advisory-locks.js';
 import { SharingService } from '../sightings/sharing.service.js';
 import { lockUser } from './lock-user.js';
 import { User } from './user.entity.js';
@@ -11,6 +11,7 @@ export class AccountService {
   constructor(
     private readonly dataSource: DataSource,
     private readonly signIn: SignInService,
+    private readonly alertRules: AlertRulesService,
     private readonly sharing: SharingService,
   ) {}
 
@@ -20,8 +21,7 @@ export class AccountService {
       const user = await transaction.findOneBy(User, { id: userId });
       if (user) await this.signIn.deleteAddressRows(transaction, user.email);
       await lockUser(transaction, userId);
-      // No alert may be created for the user while the rows are deleted.
-      await acquireAdvisoryLock(transaction, 'alertEvents');
+      await this.alertRules.deleteUserAlerts(transaction, userId);
       await this.sharing.withdrawAllSightings(transaction, userId);
       // Every other row of the user cascades from this one.
       await transaction.delete(User, { id: userId });

@@ -1,8 +1,11 @@
-import { Column, Entity, ForeignKey, Index, PrimaryGeneratedColumn } from 'typeorm';
-import { User } from '../account/user.entity.js';
-import { Sighting } from '../sightings/sighting.entity.js';
+import { Column, Entity, Index, PrimaryGeneratedColumn } from 'typeorm';
 
-/** The content of an alert is read from its sighting, so a correction reaches the inbox too. */
+/**
+ * The content of an alert is read from its sighting, so a correction reaches the inbox too.
+ *
+ * The table has no foreign keys, whose checks triple the time of a large fan-out. Instead, `AlertRulesService`
+ * creates events and deletes those of a withdrawn sighting or a deleted user under one advisory lock.
+ */
 @Entity('alert_events')
 @Index('alert_events_inbox', ['userId', 'sentAt'])
 export class AlertEvent {
@@ -10,11 +13,9 @@ export class AlertEvent {
   id: string;
 
   @Column('uuid')
-  @ForeignKey(() => User, { onDelete: 'CASCADE' })
   userId: string;
 
   @Column('text')
-  @ForeignKey(() => Sighting)
   @Index('alert_events_sighting')
   sightingId: string;
 

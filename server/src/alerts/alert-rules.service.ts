@@ -7,6 +7,7 @@ import { getSwedishDate, SWEDISH_TIME_ZONE } from '../common/time.js';
 import { acquireAdvisoryLock } from '../database/advisory-locks.js';
 import type { SightingInput } from '../sightings/ingestion.service.js';
 import { SAME_BIRD_DISTANCE_KM } from '../sightings/sighting.entity.js';
+import { AlertEvent } from './alert-event.entity.js';
 import { MAX_ALERT_RADIUS_KM } from './dto/alerts.dto.js';
 
 const MAX_ALERTS_PER_DAY = 10;
@@ -25,6 +26,7 @@ const SAME_BIRD_SQL = `
   WHERE rarity_rank = $1 AND observed_on = $2 AND species_id = $3 AND lat BETWEEN $6 AND $7
     AND ${buildDistanceKmSql('$4', '$5', 'lat', 'lng')} <= ${SAME_BIRD_DISTANCE_KM}`;
 
+// The scalar subqueries are one index probe for each recipient, whatever the planner's statistics say.
 const CREATE_EVENTS_SQL = `
   WITH recipients AS (
     SELECT user_id FROM alert_settings
@@ -80,6 +82,12 @@ export class AlertRulesService {
        INSERT INTO withdrawn_alerts (user_id, sighting_id, sent_at) SELECT * FROM deleted`,
       [sightingIds],
     );
+  }
+
+  /** The lock is held until the caller's transaction has deleted the user, so no new event can appear. */
+  async deleteUserAlerts(transaction: EntityManager, userId: string): Promise<void> {
+    await acquireAdvisoryLock(transaction, 'alertEvents');
+    await transaction.delete(AlertEvent, { userId });
   }
 
   private async createEvents(transaction: EntityManager, sighting: SightingInput): Promise<NewAlerts> {

@@ -16,7 +16,7 @@ const NEAREST_SIGHTINGS_SQL = `
   FROM (
     SELECT *, ${buildDistanceKmSql('$1', '$2', 'lat', 'lng')} AS distance_km FROM sightings
     WHERE rarity_rank = $4 AND observed_on = ANY ($5::date[]) AND lat BETWEEN $6 AND $7 AND lng BETWEEN $8 AND $9
-    ORDER BY distance_km, observed_on DESC, id LIMIT $10
+    ORDER BY distance_km, observed_on DESC, id LIMIT $10 OFFSET $11
   ) AS nearest
   WHERE distance_km <= $3
   ORDER BY distance_km, observed_on DESC, id`;
@@ -30,10 +30,10 @@ export class FeedService {
 
   /** Reads one rarity class at a time, so the many common birds are not read once rarer ones fill the feed. */
   async listNearbySightings(query: SightingsQuery): Promise<NearbySighting[]> {
-    const today = this.clock.getNow();
+    const now = this.clock.getNow();
     // The range includes tomorrow, which a device east of Sweden reaches first.
     const dates = Array.from({ length: (query.days ?? RECENT_DAY_COUNT) + 1 }, (_, index) =>
-      getSwedishDate(today, 1 - index),
+      getSwedishDate(now, 1 - index),
     );
     const feed: NearbySighting[] = [];
     for (const rarityRank of Object.values(RARITY_RANKS)) {
@@ -43,14 +43,27 @@ export class FeedService {
     return feed;
   }
 
+  /** Reads outwards from the centre until `rowCount` merged sightings are found or the radius is exhausted. */
   private async listNearestOfRank(query: SightingsQuery, dates: string[], rarityRank: number, rowCount: number) {
-    const { south, north, west, east } = getBoundingBox(query, query.radiusKm);
-    // Merging shortens the list by an unknown amount, so the limit grows until enough rows remain.
-    for (let limit = 2 * rowCount + 100; ; limit *= 4) {
-      const parameters = [query.lat, query.lng, query.radiusKm, rarityRank, dates, south, north, west, east, limit];
-      const sightings = await this.dataSource.query<NearbySighting[]>(NEAREST_SIGHTINGS_SQL, parameters);
-      const mergedSightings = mergeRepeats(sightings);
-      if (sightings.length < limit || mergedSightings.length >= rowCount) return mergedSightings.slice(0, rowCount);
+    const reports: NearbySighting[] = [];
+    // A city has tens of thousands of reports of common birds, and only the nearest are needed.
+    let radiusKm = rarityRank === RARITY_RANKS.common ? query.radiusKm / 8 : query.radiusKm;
+    let limit = Math.ceil(rowCount * 1.25) + 50;
+    while (true) {
+      const { south, north, west, east } = getBoundingBox(query, radiusKm);
+      const filter = [query.lat, query.lng, radiusKm, rarityRank, dates, south, north, west, east];
+      const page = await this.dataSource.query<NearbySighting[]>(NEAREST_SIGHTINGS_SQL, [
+        ...filter,
+        limit,
+        reports.length,
+      ]);
+      for (const report of page) reports.push(report);
+
+      const sightings = mergeRepeats(reports);
+      if (sightings.length >= rowCount) return sightings.slice(0, rowCount);
+      if (page.length === limit) limit *= 4;
+      else if (radiusKm < query.radiusKm) radiusKm *= 2;
+      else return sightings;
     }
   }
 }

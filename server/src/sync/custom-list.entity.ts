@@ -1,8 +1,8 @@
 import { Column, Entity, Index } from 'typeorm';
-import { SyncedEntity } from './synced-entity.js';
+import { REVISION_INDEX_OPTIONS, SyncedEntity } from './synced-entity.js';
 
 @Entity('custom_lists')
-@Index('custom_lists_revision', ['userId', 'revision'])
+@Index('custom_lists_revision', ['userId', 'revision'], REVISION_INDEX_OPTIONS)
 export class CustomList extends SyncedEntity {
   @Column('text', { nullable: true })
   name: string | null;

@@ -1,9 +1,9 @@
 import { Column, Entity, Index } from 'typeorm';
-import { SyncedEntity } from './synced-entity.js';
+import { REVISION_INDEX_OPTIONS, SyncedEntity } from './synced-entity.js';
 
 @Entity('observations')
-@Index('observations_revision', ['userId', 'revision'])
-@Index('observations_life_list', ['userId', 'speciesId'])
+@Index('observations_revision', ['userId', 'revision'], REVISION_INDEX_OPTIONS)
+@Index('observations_life_list', ['userId', 'speciesId'], { where: 'species_id IS NOT NULL' })
 export class Observation extends SyncedEntity {
   @Column('text', { nullable: true })
   speciesId: string | null;

@@ -31,8 +31,8 @@ export class SyncService {
 
   async syncRecords(userId: string, request: SyncRequest): Promise<SyncResponse> {
     const { rejectedRecords, ...upload } = validateUpload(request, this.clock.getNow());
-    const winners = await this.storeUpload(userId, upload);
-    const page = await this.readPage(userId, Number(request.cursor ?? 0));
+    const { winners, cursorRevision } = await this.storeUpload(userId, Number(request.cursor ?? 0), upload);
+    const page = await this.readPage(userId, cursorRevision);
     return {
       cursor: String(page.revision),
       hasMore: page.hasMore,
@@ -43,11 +43,11 @@ export class SyncService {
     };
   }
 
-  /** Stores the uploads that win, and returns the winner for every uploaded id. */
-  private async storeUpload(userId: string, upload: RecordSet): Promise<RecordSet> {
-    if (upload.observations.length === 0 && upload.lists.length === 0) return upload;
+  /** Stores the uploads that win. Returns the winner for every uploaded id, and the revision to download from. */
+  private async storeUpload(userId: string, cursorRevision: number, upload: RecordSet) {
+    if (upload.observations.length === 0 && upload.lists.length === 0) return { winners: upload, cursorRevision };
 
-    const { winners, newAlerts } = await this.dataSource.transaction(async (transaction) => {
+    const { newAlerts, ...result } = await this.dataSource.transaction(async (transaction) => {
       // The lock makes revisions commit in order, so a cursor never passes a write that is still in flight.
       const user = await lockUser(transaction, userId);
       const storedObservations = await observationTable.findByIds(transaction, userId, getIds(upload.observations));
@@ -56,18 +56,21 @@ export class SyncService {
       const lists = await this.resolveListNames(transaction, userId, selectWinningUploads(storedLists, upload.lists));
 
       const listBaseRevision = user.syncRevision + observations.length;
+      const syncRevision = listBaseRevision + lists.length;
       await observationTable.upsertRecords(transaction, userId, user.syncRevision, observations);
       await listTable.upsertRecords(transaction, userId, listBaseRevision, lists);
-      await transaction.update(User, { id: userId }, { syncRevision: listBaseRevision + lists.length });
+      await transaction.update(User, { id: userId }, { syncRevision });
 
       return {
         winners: { observations: mergeById(storedObservations, observations), lists: mergeById(storedLists, lists) },
+        // A device that was up to date gets its own writes as winners, so it need not download them too.
+        cursorRevision: cursorRevision === user.syncRevision ? syncRevision : cursorRevision,
         newAlerts: await this.sharing.applyObservationChanges(transaction, user, observations),
       };
     });
     // Not awaited, so that a slow gateway does not delay the response.
     void this.pushDispatcher.sendAlerts(newAlerts);
-    return winners;
+    return result;
   }
 
   private async resolveListNames(transaction: EntityManager, userId: string, changes: RecordSet['lists']) {
