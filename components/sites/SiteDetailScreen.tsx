@@ -1,0 +1,157 @@
+import { useRouter } from 'expo-router';
+import Binoculars from 'lucide-react-native/icons/binoculars';
+import ListPlus from 'lucide-react-native/icons/list-plus';
+import Navigation from 'lucide-react-native/icons/navigation';
+import NotebookPen from 'lucide-react-native/icons/notebook-pen';
+import Plus from 'lucide-react-native/icons/plus';
+import { type ReactElement, useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Button } from '@/components/common/Button';
+import { Card } from '@/components/common/Card';
+import { CardList } from '@/components/common/CardList';
+import type { IconSource } from '@/components/common/Icon';
+import { IconTile } from '@/components/common/IconTile';
+import { LinkRow } from '@/components/common/LinkRow';
+import { Row } from '@/components/common/Row';
+import { Screen } from '@/components/common/Screen';
+import { SectionTitle } from '@/components/common/SectionTitle';
+import { SkeletonRows } from '@/components/common/SkeletonRows';
+import { Text } from '@/components/common/Text';
+import { FeedBanner } from '@/components/explore/FeedBanner';
+import { FindRow } from '@/components/explore/FindRow';
+import { ObservationRow } from '@/components/observations/ObservationRow';
+import { useLanguage } from '@/hooks/useFormatters';
+import { useOpenDirections } from '@/hooks/useOpenDirections';
+import { useObservations } from '@/hooks/useRecords';
+import { useSingleFlight } from '@/hooks/useSingleFlight';
+import { SITE_FINDS_RADIUS_KM, useSiteFinds } from '@/hooks/useSiteFinds';
+import { useUpdatedLabel } from '@/hooks/useUpdatedLabel';
+import type { Site } from '@/lib/catalog/types';
+import { isObservedAtSite, SITE_RADIUS_KM } from '@/lib/explore/siteObservations';
+import { getLifeList, sortNewestFirst } from '@/lib/observations/ticks';
+import { SPACING } from '@/theme';
+
+import { SiteHeader } from './SiteHeader';
+
+const PREVIEW_FIND_COUNT = 5;
+
+function EmptyRow({ icon, message }: { icon: IconSource; message: string }) {
+  return (
+    <Row isCard title={message} titleVariant="body" titleColor="textSecondary" leading={<IconTile icon={icon} />} />
+  );
+}
+
+function SiteSummary({ site }: { site: Site }) {
+  const { t } = useTranslation();
+  const description = useLanguage() === 'sv' ? site.swedishDescription : site.description;
+  return (
+    <View style={styles.summary}>
+      <SiteHeader site={site} />
+      <Card>
+        <Text>{description}</Text>
+      </Card>
+      <Card isFlush>
+        <LinkRow
+          icon={ListPlus}
+          title={t('explore.site.createList')}
+          subtitle={t('explore.site.createListHint', { radiusKm: SITE_RADIUS_KM })}
+          href={{ pathname: '/lists/edit', params: { siteId: site.id } }}
+        />
+      </Card>
+    </View>
+  );
+}
+
+function SiteActions({ site }: { site: Site }) {
+  const { t } = useTranslation();
+  const router = useRouter();
+  const openDirections = useOpenDirections();
+  return (
+    <View style={styles.actions}>
+      <Button
+        label={t('common.quickLog')}
+        icon={Plus}
+        variant="secondary"
+        style={styles.action}
+        onPress={() => router.navigate({ pathname: '/quick-log', params: { siteId: site.id } })}
+      />
+      <Button
+        label={t('explore.directions')}
+        icon={Navigation}
+        style={styles.action}
+        onPress={() => openDirections(site)}
+      />
+    </View>
+  );
+}
+
+/** Everything but the finds is bundled or stored on the device, so the screen works offline. */
+export function SiteDetailScreen({ site }: { site: Site }) {
+  const { t } = useTranslation();
+  const { feed, finds } = useSiteFinds(site);
+  const updatedLabel = useUpdatedLabel(feed.snapshot);
+  const [refreshFinds, isRefreshing] = useSingleFlight(feed.reloadFeed);
+  const [areAllFindsShown, setAreAllFindsShown] = useState(false);
+  const allObservations = useObservations();
+  const observations = useMemo(
+    () => sortNewestFirst(allObservations.filter((observation) => isObservedAtSite(observation, site))),
+    [allObservations, site],
+  );
+  const shownFinds = areAllFindsShown ? finds : finds.slice(0, PREVIEW_FIND_COUNT);
+
+  const rows = [
+    <SectionTitle key="finds-title" title={t('explore.site.sightings')}>
+      {updatedLabel !== null && <Text variant="secondary">{updatedLabel}</Text>}
+    </SectionTitle>,
+    (feed.status === 'offline' || feed.status === 'failed') && <FeedBanner key="banner" feed={feed} />,
+    finds.length === 0 && feed.status === 'loading' && <SkeletonRows key="skeleton" rowCount={2} />,
+    finds.length === 0 && feed.status === 'loaded' && (
+      <EmptyRow
+        key="no-finds"
+        icon={Binoculars}
+        message={t('explore.site.noSightings', { radiusKm: SITE_FINDS_RADIUS_KM })}
+      />
+    ),
+    ...shownFinds.map((find) => <FindRow key={`find/${find.sighting.sightingId}`} find={find} />),
+    shownFinds.length < finds.length && (
+      <Button
+        key="show-all"
+        label={t('explore.site.showAll', { count: finds.length })}
+        variant="surface"
+        onPress={() => setAreAllFindsShown(true)}
+      />
+    ),
+    <SectionTitle key="observations-title" title={t('explore.site.observations')}>
+      {observations.length > 0 && (
+        <Text variant="secondary">{t('common.speciesCount', { count: getLifeList(observations).size })}</Text>
+      )}
+    </SectionTitle>,
+    observations.length === 0 && (
+      <EmptyRow key="no-observations" icon={NotebookPen} message={t('explore.site.noObservations')} />
+    ),
+    ...observations.map((observation) => (
+      <ObservationRow key={observation.id} observation={observation} omit="place" />
+    )),
+  ].filter((row) => row !== false);
+
+  return (
+    <Screen hasOwnScrolling footer={<SiteActions site={site} />}>
+      <CardList<ReactElement>
+        data={rows}
+        keyExtractor={(row) => String(row.key)}
+        renderItem={({ item }) => item}
+        ListHeaderComponent={<SiteSummary site={site} />}
+        refreshing={isRefreshing}
+        onRefresh={() => void refreshFinds()}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { gap: SPACING.gap, paddingHorizontal: SPACING.gutter, paddingBottom: SPACING.gap },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.gap },
+  action: { flexGrow: 1, maxWidth: '100%' },
+});

@@ -1,0 +1,65 @@
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import Route from 'lucide-react-native/icons/route';
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { ChipGroup, FactChip } from '@/components/common/Chip';
+import { IconButton } from '@/components/common/IconButton';
+import { Text } from '@/components/common/Text';
+import { MapCanvas } from '@/components/explore/MapCanvas';
+import { SITE_ICONS } from '@/components/places/siteIcons';
+import { useExploreArea } from '@/hooks/useExploreArea';
+import { useFormatters } from '@/hooks/useFormatters';
+import { useGoBack } from '@/hooks/useGoBack';
+import type { Site } from '@/lib/catalog/types';
+import { createCamera, FOCUS_ZOOM } from '@/lib/explore/camera';
+import { createSiteMarker } from '@/lib/explore/markers';
+import { getDistanceKm } from '@/lib/geography';
+import { FLOATING_SHADOW, RADII, SPACING } from '@/theme';
+
+/** Returns the distance from the device, or else from the chosen place. Null when neither is known. */
+function useDistanceLabel(site: Site): string | null {
+  const { t } = useTranslation();
+  const { formatDistance } = useFormatters();
+  const { devicePosition, chosenPlace } = useExploreArea().preferences;
+  const origin = devicePosition ?? chosenPlace;
+  if (!origin) return null;
+  const distance = formatDistance(getDistanceKm(origin, site));
+  if (devicePosition) return t('explore.site.distanceFromDevice', { distance });
+  return t('explore.site.distanceFromPlace', { distance, name: chosenPlace?.name });
+}
+
+export function SiteHeader({ site }: { site: Site }) {
+  const { t } = useTranslation();
+  const goBack = useGoBack();
+  const distanceLabel = useDistanceLabel(site);
+  const camera = useMemo(() => createCamera(site, FOCUS_ZOOM), [site]);
+  return (
+    <View style={styles.header}>
+      <View style={styles.hero}>
+        <View style={styles.map}>
+          <MapCanvas isStatic targetCamera={camera} markers={[createSiteMarker(site)]} />
+        </View>
+        <IconButton icon={ChevronLeft} label={t('common.back')} style={styles.back} onPress={goBack} />
+      </View>
+      <Text role="heading" variant="title" isCentered style={styles.name}>
+        {site.name}
+      </Text>
+      <ChipGroup isCentered>
+        <FactChip icon={SITE_ICONS[site.type]} label={t(`common.placeTypes.${site.type}`)} />
+        <FactChip icon={MapPin} label={site.municipality} />
+        {distanceLabel !== null && <FactChip icon={Route} label={distanceLabel} />}
+      </ChipGroup>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { gap: 10, paddingTop: SPACING.gutter, paddingBottom: 4 },
+  hero: { height: 210, borderRadius: RADII.card, overflow: 'hidden' },
+  map: { flex: 1, pointerEvents: 'none' },
+  back: { position: 'absolute', top: SPACING.gutter, left: SPACING.gutter, boxShadow: FLOATING_SHADOW },
+  name: { marginTop: 4, paddingHorizontal: SPACING.padding },
+});

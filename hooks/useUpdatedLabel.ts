@@ -1,0 +1,19 @@
+import { format } from 'date-fns/format';
+import { useTranslation } from 'react-i18next';
+
+import { toCalendarDate } from '@/lib/dates';
+import type { FeedSnapshot } from '@/lib/explore/types';
+
+import { useFormatters } from './useFormatters';
+import { useToday } from './useToday';
+
+/** Returns "Updated 08:42", with the date when `snapshot` is not from today. */
+export function useUpdatedLabel(snapshot: FeedSnapshot | null): string | null {
+  const { t } = useTranslation();
+  const { formatDate } = useFormatters();
+  const today = useToday();
+  if (snapshot === null) return null;
+  const date = toCalendarDate(new Date(snapshot.fetchedAt));
+  const time = format(snapshot.fetchedAt, 'HH:mm');
+  return t('explore.feed.updated', { time: date === today ? time : `${formatDate(date, 'd MMM')} ${time}` });
+}
