@@ -40,3 +40,11 @@ export function capitalizeText(text: string): string {
 export function removeUnstorableCharacters(text: string): string {
   return text.replace(/[\0\ud800-\udfff]/gu, '');
 }
+
+/** Sorts in Swedish alphabetical order, whatever the device locale. */
+export function sortByName<Item>(items: readonly Item[], getName: (item: Item) => string): Item[] {
+  return items
+    .map((item) => ({ item, sortKey: getSwedishSortKey(getName(item)) }))
+    .sort((first, second) => compareStrings(first.sortKey, second.sortKey))
+    .map(({ item }) => item);
+}

@@ -1,0 +1,53 @@
+import type { ReactNode } from 'react';
+import { KeyboardAvoidingView, StyleSheet } from 'react-native';
+import Modal from 'react-native-modal';
+
+import { useIsMotionReduced } from '@/hooks/useLayout';
+import { useColors } from '@/hooks/useTheme';
+
+interface OverlayProps {
+  label: string;
+  isVisible: boolean;
+  position: 'bottom' | 'center';
+  onClose(): void;
+  children: ReactNode;
+}
+
+/** The only importer of react-native-modal. The native modal moves the focus in, and back when it closes. */
+export function Overlay({ label, isVisible, position, onClose, children }: OverlayProps) {
+  const colors = useColors();
+  // The library treats a duration of 0 as its default.
+  const durationMs = useIsMotionReduced() ? 1 : 220;
+  const isAtBottom = position === 'bottom';
+  return (
+    <Modal
+      role="group"
+      aria-label={label}
+      isVisible={isVisible}
+      animationIn={isAtBottom ? 'slideInUp' : 'fadeIn'}
+      animationOut={isAtBottom ? 'slideOutDown' : 'fadeOut'}
+      animationInTiming={durationMs}
+      animationOutTiming={durationMs}
+      backdropTransitionInTiming={durationMs}
+      backdropTransitionOutTiming={1}
+      backdropColor={colors.scrim}
+      backdropOpacity={0.55}
+      onBackdropPress={onClose}
+      onBackButtonPress={onClose}
+      onAccessibilityEscape={onClose}
+      statusBarTranslucent
+      style={styles.modal}
+    >
+      <KeyboardAvoidingView behavior="padding" style={[styles.content, isAtBottom ? styles.bottom : styles.center]}>
+        {children}
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  modal: { margin: 0 },
+  content: { flex: 1, pointerEvents: 'box-none' },
+  bottom: { justifyContent: 'flex-end' },
+  center: { justifyContent: 'center' },
+});

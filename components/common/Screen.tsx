@@ -1,0 +1,84 @@
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import X from 'lucide-react-native/icons/x';
+import type { ReactNode, Ref } from 'react';
+import { useTranslation } from 'react-i18next';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useGoBack } from '@/hooks/useGoBack';
+import { useColors } from '@/hooks/useTheme';
+import { SPACING } from '@/theme';
+
+import { IconButton } from './IconButton';
+import { Text } from './Text';
+
+interface ScreenProps {
+  /** Without a title there is no header, and the children must offer the way back. */
+  title?: string;
+  /** A form is closed with a cross; other screens have a back arrow. */
+  isForm?: boolean;
+  headerActions?: ReactNode;
+  /** Stays at the bottom, above the keyboard. It holds the primary action. */
+  footer?: ReactNode;
+  /** Set it when the children scroll themselves, as a list does. */
+  hasOwnScrolling?: boolean;
+  scrollRef?: Ref<ScrollView>;
+  children: ReactNode;
+}
+
+/** The frame of every screen above the tabs: safe areas, header, scrolling, keyboard avoidance and footer. */
+export function Screen({ title, isForm, headerActions, footer, hasOwnScrolling, scrollRef, children }: ScreenProps) {
+  const { t } = useTranslation();
+  const backgroundColor = useColors().background;
+  const insets = useSafeAreaInsets();
+  const goBack = useGoBack();
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={-insets.bottom}
+      style={[styles.fill, { backgroundColor }]}
+    >
+      <View role="main" style={[styles.fill, { paddingTop: insets.top, paddingBottom: insets.bottom }]}>
+        {title !== undefined && (
+          <View style={styles.header}>
+            <IconButton
+              icon={isForm ? X : ChevronLeft}
+              label={t(isForm ? 'common.close' : 'common.back')}
+              onPress={goBack}
+            />
+            <Text role="heading" variant="title" numberOfLines={3} style={styles.fill}>
+              {title}
+            </Text>
+            {headerActions}
+          </View>
+        )}
+        {hasOwnScrolling ? (
+          <View style={styles.fill}>{children}</View>
+        ) : (
+          <ScrollView
+            ref={scrollRef}
+            tabIndex={0}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles.content}
+          >
+            {children}
+          </ScrollView>
+        )}
+        {footer ? <View style={styles.footer}>{footer}</View> : null}
+      </View>
+    </KeyboardAvoidingView>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+    paddingHorizontal: SPACING.padding,
+    paddingVertical: 10,
+  },
+  content: { gap: SPACING.gap, paddingHorizontal: SPACING.gutter, paddingBottom: SPACING.padding },
+  footer: { gap: SPACING.gap, paddingHorizontal: SPACING.padding, paddingTop: SPACING.gap, paddingBottom: 12 },
+});

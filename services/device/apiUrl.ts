@@ -1,0 +1,8 @@
+import Constants from 'expo-constants';
+
+export function readApiUrl(): string {
+  const apiUrl: unknown = Constants.expoConfig?.extra?.apiUrl;
+  if (typeof apiUrl !== 'string')
+    throw new Error('extra.apiUrl is missing from the app config. Set API_URL and rebuild.');
+  return apiUrl;
+}

@@ -1,0 +1,43 @@
+import { randomUUID } from 'expo-crypto';
+import * as Haptics from 'expo-haptics';
+import * as Linking from 'expo-linking';
+import { getLocales } from 'expo-localization';
+import * as SplashScreen from 'expo-splash-screen';
+import { AccessibilityInfo, useWindowDimensions } from 'react-native';
+
+export interface DeviceLocale {
+  languageCode: string | null;
+  decimalSeparator: string | null;
+}
+
+export interface SystemAdapter {
+  getCurrentTime(): Date;
+  createId(): string;
+  /** The user's preferred locales, most preferred first. */
+  getLocales(): DeviceLocale[];
+  useFontScale(): number;
+  announceMessage(message: string): void;
+  playHaptic(kind: 'success' | 'selection'): void;
+  hideSplashScreen(): void;
+  openUrl(url: string): Promise<unknown>;
+  openSettings(): Promise<unknown>;
+}
+
+export const systemAdapter: SystemAdapter = {
+  getCurrentTime: () => new Date(),
+  createId: randomUUID,
+  getLocales,
+  useFontScale: () => useWindowDimensions().fontScale,
+  announceMessage: (message) => AccessibilityInfo.announceForAccessibility(message),
+  playHaptic(kind) {
+    const feedback =
+      kind === 'success'
+        ? Haptics.notificationAsync(Haptics.NotificationFeedbackType.Success)
+        : Haptics.selectionAsync();
+    // Some devices have no haptic engine.
+    feedback.catch(() => undefined);
+  },
+  hideSplashScreen: SplashScreen.hide,
+  openUrl: Linking.openURL,
+  openSettings: Linking.openSettings,
+};

@@ -1,0 +1,73 @@
+export type ColorScheme = 'light' | 'dark';
+
+const LIGHT_COLORS = {
+  background: '#F2F3F5',
+  surface: '#FEFEFE',
+  text: '#12161C',
+  textSecondary: '#5A626D',
+  border: '#DCE1E6',
+  /** Outline of inputs and switches, which needs a contrast of 3. */
+  outline: '#7C8591',
+  primary: '#1B62D1',
+  onPrimary: '#FFFFFF',
+  primaryContainer: '#E1ECFC',
+  primaryMuted: '#91BFFF',
+  headerGradientStart: '#C6DBF8',
+  illustrationBackground: '#E9EFF0',
+  rarityContainer: '#FBE3B8',
+  onRarityContainer: '#6B4300',
+  rarityStrong: '#8A4B00',
+  onRarityStrong: '#FFFFFF',
+  site: '#286B45',
+  siteContainer: '#DFF0E4',
+  error: '#B3261E',
+  onError: '#FFFFFF',
+  errorContainer: '#FBE4E1',
+  inverseSurface: '#1B2129',
+  onInverseSurface: '#F1F4F8',
+  inversePrimary: '#91BFFF',
+  scrim: '#0B0F14',
+  rangeLow: '#FBE3B8',
+  rangeMedium: '#F0A73E',
+  rangeHigh: '#A85A08',
+  rangeLand: '#ECEEF1',
+  water: '#BBD6F3',
+};
+
+export type Colors = typeof LIGHT_COLORS;
+export type ColorToken = keyof Colors;
+
+const DARK_COLORS: Colors = {
+  background: '#0F1318',
+  surface: '#1B2129',
+  text: '#F1F4F8',
+  textSecondary: '#A3ADBA',
+  border: '#333C48',
+  outline: '#7C8796',
+  primary: '#91BFFF',
+  onPrimary: '#0B1B33',
+  primaryContainer: '#1E3049',
+  primaryMuted: '#3F6399',
+  headerGradientStart: '#1B3457',
+  illustrationBackground: '#4A5866',
+  rarityContainer: '#4A3510',
+  onRarityContainer: '#FAD08A',
+  rarityStrong: '#F7BE65',
+  onRarityStrong: '#2E1C00',
+  site: '#8FD3A8',
+  siteContainer: '#1B3A29',
+  error: '#FFB4AB',
+  onError: '#3D0905',
+  errorContainer: '#47201D',
+  inverseSurface: '#E6EAF0',
+  onInverseSurface: '#12161C',
+  inversePrimary: '#1553B5',
+  scrim: '#000000',
+  rangeLow: '#64491C',
+  rangeMedium: '#B9802B',
+  rangeHigh: '#FAD08A',
+  rangeLand: '#2A323D',
+  water: '#1E3A5C',
+};
+
+export const COLORS: Record<ColorScheme, Colors> = { light: LIGHT_COLORS, dark: DARK_COLORS };
