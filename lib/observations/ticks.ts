@@ -1,0 +1,61 @@
+import { type CalendarDate, getYear } from '../dates';
+import { memoizeByIdentity } from '../memoize';
+import type { Observation } from './types';
+
+/** For each ticked species id, the observation that ticked it. */
+export type Ticks = ReadonlyMap<string, Observation>;
+
+export type TickKind = 'life' | 'year';
+
+/** Orders by date and then by creation time. A past tick, which has no date, is the earliest. */
+export function compareObservations(first: Observation, second: Observation): number {
+  if (first.observedOn !== second.observedOn) return (first.observedOn ?? '') < (second.observedOn ?? '') ? -1 : 1;
+  if (first.createdAt !== second.createdAt) return first.createdAt < second.createdAt ? -1 : 1;
+  return first.id < second.id ? -1 : Number(first.id > second.id);
+}
+
+export function collectTicks(observations: readonly Observation[]): Ticks {
+  const ticks = new Map<string, Observation>();
+  for (const observation of observations) {
+    const tick = ticks.get(observation.speciesId);
+    if (tick === undefined || compareObservations(observation, tick) < 0) ticks.set(observation.speciesId, observation);
+  }
+  return ticks;
+}
+
+export const getLifeList = memoizeByIdentity(collectTicks);
+
+/** Groups the dated observations by year. */
+export const groupByYear = memoizeByIdentity(
+  (observations: readonly Observation[]): ReadonlyMap<number, readonly Observation[]> => {
+    const groups = new Map<number, Observation[]>();
+    for (const observation of observations) {
+      if (observation.observedOn === null) continue;
+      const year = getYear(observation.observedOn);
+      const group = groups.get(year);
+      if (group) group.push(observation);
+      else groups.set(year, [observation]);
+    }
+    return groups;
+  },
+);
+
+const NO_OBSERVATIONS: readonly Observation[] = [];
+
+export function getYearList(observations: readonly Observation[], year: number): Ticks {
+  return getLifeList(groupByYear(observations).get(year) ?? NO_OBSERVATIONS);
+}
+
+/** Returns which new tick an observation of `speciesId` on `date` would add to `observations`, if any. */
+export function getTickKind(
+  observations: readonly Observation[],
+  speciesId: string,
+  date: CalendarDate | null,
+): TickKind | null {
+  if (!getLifeList(observations).has(speciesId)) return 'life';
+  return date !== null && !getYearList(observations, getYear(date)).has(speciesId) ? 'year' : null;
+}
+
+export function sortNewestFirst(observations: readonly Observation[]): Observation[] {
+  return [...observations].sort((first, second) => compareObservations(second, first));
+}
