@@ -20,6 +20,7 @@ module.exports = {
   // Without this resolver, reanimated is mocked as an empty object.
   resolver: 'react-native-worklets/jest/resolver.js',
   roots: ['<rootDir>/test'],
+  setupFiles: ['<rootDir>/test/support/setup.ts'],
   transform: { '\\.mjs$': expoPreset.transform['\\.[jt]sx?$'] },
   transformIgnorePatterns: [
     `/node_modules/(?!(${ES_MODULE_PACKAGES.join('|')}))`,
