@@ -6,7 +6,7 @@ import { AccountController } from './account.controller.js';
 import { AccountService } from './account.service.js';
 
 @Module({
-  imports: [AlertsModule, AuthModule, SightingsModule],
+  imports: [AuthModule, SightingsModule, AlertsModule],
   controllers: [AccountController],
   providers: [AccountService],
 })

@@ -19,6 +19,10 @@ const CODE_TTL_MS = 10 * MINUTE_MS;
 const MAX_WRONG_ATTEMPT_COUNT = 5;
 const LOCKOUT_MS = 10 * MINUTE_MS;
 
+export function createSignInCode(): string {
+  return randomInt(1_000_000).toString().padStart(6, '0');
+}
+
 @Injectable()
 export class SignInService {
   private readonly logger = new Logger(SignInService.name);
@@ -37,7 +41,7 @@ export class SignInService {
     const counter = await this.rateLimits.increment(email, HOUR_MS, this.config.CODE_REQUESTS_PER_ADDRESS_PER_HOUR);
     if (counter.isBlocked) throw createRateLimitError(counter.timeToBlockExpire);
 
-    const code = randomInt(1_000_000).toString().padStart(6, '0');
+    const code = createSignInCode();
     await this.dataSource.manager.upsert(
       SignInChallenge,
       {

@@ -2,7 +2,6 @@ import { z } from 'zod';
 import { countCodePoints, isStorableText } from './text.js';
 
 export const MAX_PLACE_NAME_LENGTH = 200;
-const END_OF_TIMESTAMP_RANGE_MS = Date.UTC(9999, 0);
 
 export const latitudeSchema = z.number().min(-90).max(90);
 export const longitudeSchema = z.number().min(-180).max(180);
@@ -19,13 +18,11 @@ export const speciesIdSchema = z
 
 export const calendarDateSchema = z.iso.date().refine((date) => date >= '1900-01-01', 'must not be before 1900');
 
+/** Yields the form of `Date.toISOString`, in which timestamps compare as text. */
 export const timestampSchema = z.iso
   .datetime({ offset: true, abort: true })
-  .refine((text) => Date.parse(text) >= 0 && Date.parse(text) < END_OF_TIMESTAMP_RANGE_MS, {
-    error: 'must be between the years 1970 and 9998',
-    abort: true,
-  })
-  .overwrite((text) => new Date(text).toISOString());
+  .overwrite((text) => (/\.\d{3}Z$/.test(text) ? text : new Date(text).toISOString()))
+  .refine((text) => text >= '1970', 'must not be before 1970');
 
 export function createTextSchema(maxCodePointCount: number) {
   // A code point is one or two UTF-16 units, so only lengths in between need counting.

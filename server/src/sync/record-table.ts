@@ -14,6 +14,7 @@ export interface Change<Live> {
 /** Bulk reads and writes of one kind of synced record. Every statement is restricted to one user. */
 class RecordTable<Live extends VersionedRecord> {
   private readonly selectSql: string;
+  private readonly insertSql: string;
   private readonly upsertSql: string;
 
   constructor(tableName: string, columnTypes: Record<keyof Live, ColumnType>) {
@@ -29,12 +30,13 @@ class RecordTable<Live extends VersionedRecord> {
         ${joinFields(({ name, column, type }) => `${formatColumn(column, type)} AS ${name}`)}
       FROM ${tableName} WHERE user_id = $1`;
     // A tombstone lacks the content fields, so writing it sets their columns to null.
-    this.upsertSql = `
+    this.insertSql = `
       INSERT INTO ${tableName} (user_id, revision, is_deleted, ${joinFields(({ column }) => column)})
       SELECT $1, $2 + ordinality, "syncState" IS NOT NULL, ${joinFields(({ name }) => name)}
       FROM ROWS FROM (
         json_to_recordset($3) AS ("syncState" text, ${joinFields(({ name, type }) => `${name} ${type}`)})
-      ) WITH ORDINALITY
+      ) WITH ORDINALITY`;
+    this.upsertSql = `${this.insertSql}
       ON CONFLICT (user_id, id) DO UPDATE SET revision = excluded.revision, is_deleted = excluded.is_deleted,
         ${joinFields(({ column }) => `${column} = excluded.${column}`)}`;
   }
@@ -63,14 +65,15 @@ class RecordTable<Live extends VersionedRecord> {
     return rows.map(convertToChange);
   }
 
-  /** Writes `records` with consecutive revisions above `baseRevision`. */
-  async upsertRecords(
+  /** Writes `records` with consecutive revisions above `baseRevision`. New rows alone take the faster plain insert. */
+  async writeRecords(
     transaction: EntityManager,
     userId: string,
-    baseRevision: number,
-    records: (Live | Tombstone)[],
+    write: { records: (Live | Tombstone)[]; baseRevision: number; areAllNew: boolean },
   ): Promise<void> {
-    if (records.length > 0) await transaction.query(this.upsertSql, [userId, baseRevision, JSON.stringify(records)]);
+    if (write.records.length === 0) return;
+    const sql = write.areAllNew ? this.insertSql : this.upsertSql;
+    await transaction.query(sql, [userId, write.baseRevision, JSON.stringify(write.records)]);
   }
 }
 

@@ -57,8 +57,16 @@ export class SyncService {
 
       const listBaseRevision = user.syncRevision + observations.length;
       const syncRevision = listBaseRevision + lists.length;
-      await observationTable.upsertRecords(transaction, userId, user.syncRevision, observations);
-      await listTable.upsertRecords(transaction, userId, listBaseRevision, lists);
+      await observationTable.writeRecords(transaction, userId, {
+        records: observations,
+        baseRevision: user.syncRevision,
+        areAllNew: storedObservations.length === 0,
+      });
+      await listTable.writeRecords(transaction, userId, {
+        records: lists,
+        baseRevision: listBaseRevision,
+        areAllNew: storedLists.length === 0,
+      });
       await transaction.update(User, { id: userId }, { syncRevision });
 
       return {
