@@ -115,7 +115,16 @@ export class InitialSchema1799631000000 implements MigrationInterface {
       WHERE reporter_id IS NOT NULL
     `);
     await queryRunner.query(`
-      CREATE INDEX "sightings_feed" ON "sightings" ("rarity_rank", "observed_on", "lat", "lng")
+      CREATE INDEX "sightings_feed" ON "sightings" (
+          "rarity_rank",
+          "observed_on",
+          "lat",
+          "lng",
+          "species_id",
+          "place_name",
+          "count",
+          "id"
+      )
     `);
     await queryRunner.query(`
       CREATE TABLE "custom_lists" (

@@ -5,7 +5,8 @@ import { User } from '../account/user.entity.js';
 export const SAME_BIRD_DISTANCE_KM = 2;
 
 @Entity('sightings')
-@Index('sightings_feed', ['rarityRank', 'observedOn', 'lat', 'lng'])
+// The last four columns let the feed be read from the index alone, where nearby sightings are adjacent.
+@Index('sightings_feed', ['rarityRank', 'observedOn', 'lat', 'lng', 'speciesId', 'placeName', 'count', 'id'])
 export class Sighting {
   @PrimaryColumn('text')
   id: string;
