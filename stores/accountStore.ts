@@ -25,6 +25,8 @@ export interface ForcedSignOut {
   email: string;
   /** The changes that wait on this device for the account to return. */
   unsyncedCount: number;
+  /** Whether the user has closed the dialog that tells of it. */
+  isAcknowledged: boolean;
 }
 
 /** Who uses the device. SQLite decides this and not the keychain, which on iOS outlives the app. */
@@ -38,17 +40,20 @@ const GUEST_STATUS: AccountStatus = { account: null, forcedSignOut: null };
 export type SignOutResult = { isSignedOut: true } | { isSignedOut: false; unsyncedCount: number };
 
 interface AccountState {
-  /** Set from a forced sign-out until the next sign-in, or until the user dismisses the notice. */
+  /** Set from a forced sign-out until the next sign-in. Without unsynced changes, acknowledging it clears it. */
   forcedSignOut: ForcedSignOut | null;
   /** Loads the stored account, or the guest, with their records. Uses no network. */
   restoreAccount(): Promise<void>;
   requestCode(email: string, language: Language): Promise<void>;
   /** Verifies `code` and moves the guest's records to the account. */
   signIn(email: string, code: string): Promise<void>;
-  /** Syncs and removes the account's data. It refuses while changes would be lost, unless `discardsUnsynced`. */
-  signOut(options: { discardsUnsynced: boolean }): Promise<SignOutResult>;
+  /**
+   * Syncs and removes the account's data. It refuses while changes would be lost, unless `discardsUnsynced`, and when
+   * `signal` is aborted during the sync.
+   */
+  signOut(options: { discardsUnsynced: boolean; signal?: AbortSignal }): Promise<SignOutResult>;
   deleteAccount(): Promise<void>;
-  dismissForcedSignOut(): Promise<void>;
+  acknowledgeForcedSignOut(): Promise<void>;
   /** Tells the server about sign-outs that it has not heard of. Never fails. */
   revokeEndedSessions(): Promise<void>;
 }
@@ -100,7 +105,7 @@ export const createAccountStore: StoreFactory<AccountState> = ({ database, adapt
         // The account may have been deleted on another device, so only what exists nowhere else stays.
         await removeSyncedData(transaction, session.userId, CLOCK_SAMPLE_KEY);
         const unsyncedCount = await countUnsyncedRecords(transaction, session.userId);
-        return { account: null, forcedSignOut: { email: session.email, unsyncedCount } };
+        return { account: null, forcedSignOut: { email: session.email, unsyncedCount, isAcknowledged: false } };
       });
       if (isSwitched) await deleteTokens(secureStorage);
     }
@@ -132,7 +137,7 @@ export const createAccountStore: StoreFactory<AccountState> = ({ database, adapt
         });
       },
 
-      async signOut({ discardsUnsynced }) {
+      async signOut({ discardsUnsynced, signal }) {
         const session = getSession();
         if (!session) return { isSignedOut: true };
         if (!discardsUnsynced && (await countUnsyncedRecords(database, session.userId)) > 0) {
@@ -143,7 +148,7 @@ export const createAccountStore: StoreFactory<AccountState> = ({ database, adapt
         const isSwitched = await switchAccount(async (transaction) => {
           if (getSession() !== session) return null;
           unsyncedCount = await countUnsyncedRecords(transaction, session.userId);
-          if (unsyncedCount > 0 && !discardsUnsynced) return null;
+          if ((unsyncedCount > 0 && !discardsUnsynced) || signal?.aborted) return null;
           await removeAccountData(transaction, session.userId);
           return GUEST_STATUS;
         });
@@ -167,13 +172,14 @@ export const createAccountStore: StoreFactory<AccountState> = ({ database, adapt
         await deleteTokens(secureStorage);
       },
 
-      async dismissForcedSignOut() {
-        await database.runTransaction(
-          async (transaction) => {
-            if (!getSession()) await writeStoredValue(transaction, null, ACCOUNT_STATUS_KEY, GUEST_STATUS);
-          },
-          () => set({ forcedSignOut: null }),
-        );
+      async acknowledgeForcedSignOut() {
+        const notice = get().forcedSignOut;
+        const forcedSignOut = notice?.unsyncedCount ? { ...notice, isAcknowledged: true } : null;
+        set({ forcedSignOut });
+        await database.runTransaction(async (transaction) => {
+          const status: AccountStatus = { account: null, forcedSignOut };
+          if (!getSession()) await writeStoredValue(transaction, null, ACCOUNT_STATUS_KEY, status);
+        });
       },
 
       revokeEndedSessions: () => revokeQueuedSessions(publicClient, secureStorage),

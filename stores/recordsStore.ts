@@ -3,7 +3,12 @@ import { createStore } from 'zustand';
 import type { CustomList, CustomListFields, CustomListInput } from '@/lib/lists/types';
 import type { Observation, ObservationFields, ObservationInput } from '@/lib/observations/types';
 import { mergeRecords, omitRecords } from '@/lib/records';
-import { deleteLocalRecords, type EditContext, saveLocalRecords } from '@/services/database/localEdits';
+import {
+  deleteLocalRecords,
+  type EditContext,
+  type OwnedInput,
+  saveLocalRecords,
+} from '@/services/database/localEdits';
 import { readUserRecords } from '@/services/database/records';
 import { CUSTOM_LISTS_TABLE, OBSERVATIONS_TABLE } from '@/services/database/recordTables';
 import type { TableChanges } from '@/services/sync/mergeResponse';
@@ -23,13 +28,16 @@ export interface RecordsState {
   loadRecords(userId: string | null): Promise<void>;
   /** Mirrors rows that sync has committed. */
   applySyncChanges(changes: RecordChanges): void;
-  /** Saves all of `inputs` or none. Saving a deleted record again restores it. */
+  /**
+   * Saves all of `inputs` or none. Saving a deleted record again restores it. Inputs that name a `userId` are saved for
+   * that account even if it has been signed out since, as when a form was open at the time.
+   */
   saveObservations(
-    inputs: readonly ObservationInput[],
+    inputs: readonly OwnedInput<ObservationInput>[],
     onProgress?: (writtenCount: number) => void,
   ): Promise<Observation[]>;
   deleteObservations(ids: readonly string[]): Promise<void>;
-  saveLists(inputs: readonly CustomListInput[]): Promise<CustomList[]>;
+  saveLists(inputs: readonly OwnedInput<CustomListInput>[]): Promise<CustomList[]>;
   deleteLists(ids: readonly string[]): Promise<void>;
 }
 
@@ -45,8 +53,9 @@ export const createRecordsStore: StoreFactory<RecordsState> = ({ database, adapt
     async function commitEdit<Result>(
       edit: (context: EditContext) => Promise<Result>,
       getChanges: (state: RecordsState, result: Result) => Partial<RecordsState>,
+      ownerId?: string | null,
     ): Promise<Result> {
-      const callerUserId = get().userId;
+      const callerUserId = ownerId ?? get().userId;
       const { result } = await database.runTransaction(
         async (transaction) => {
           // An account's edit stays with it across a sign-out. A guest's edit follows the guest's records to an account.
@@ -85,6 +94,7 @@ export const createRecordsStore: StoreFactory<RecordsState> = ({ database, adapt
         commitEdit(
           (context) => saveLocalRecords<ObservationFields>(context, OBSERVATIONS_TABLE, inputs, onProgress),
           (state, savedRecords) => ({ observations: mergeRecords(state.observations, savedRecords) }),
+          inputs[0]?.userId,
         ),
 
       deleteObservations: (ids) =>
@@ -97,6 +107,7 @@ export const createRecordsStore: StoreFactory<RecordsState> = ({ database, adapt
         commitEdit(
           (context) => saveLocalRecords<CustomListFields>(context, CUSTOM_LISTS_TABLE, inputs),
           (state, savedRecords) => ({ lists: mergeRecords(state.lists, savedRecords) }),
+          inputs[0]?.userId,
         ),
 
       deleteLists: (ids) =>

@@ -11,6 +11,9 @@ export interface EditContext {
   createId(): string;
 }
 
+/** An input that changes or restores a record which the caller has read names that record's `userId`. */
+export type OwnedInput<Input> = Input & { userId?: string | null };
+
 /** An edit is always later than the version it replaces, even if the clock has moved back. */
 export function getNextUpdateTime(timestamp: string, previousUpdatedAt: string | null | undefined): string {
   if (!previousUpdatedAt || timestamp > previousUpdatedAt) return timestamp;
@@ -21,7 +24,7 @@ export function getNextUpdateTime(timestamp: string, previousUpdatedAt: string |
 export async function saveLocalRecords<Fields>(
   { transaction, userId, now, createId }: EditContext,
   table: RecordTable<Fields & RecordMetadata>,
-  inputs: readonly RecordInput<Fields>[],
+  inputs: readonly OwnedInput<RecordInput<Fields>>[],
   onProgress?: (writtenCount: number) => void,
 ): Promise<(Fields & RecordMetadata)[]> {
   const timestamp = now.toISOString();
@@ -32,7 +35,8 @@ export async function saveLocalRecords<Fields>(
     const updatedAt = getNextUpdateTime(timestamp, versions.get(id)?.updatedAt);
     return { ...input, id, userId, createdAt: input.createdAt ?? timestamp, updatedAt, syncState: 'local' };
   });
-  await writeRecords(transaction, table, records, { editedAt: now, onProgress });
+  const isCreation = inputs.every((input) => input.userId === undefined);
+  await writeRecords(transaction, table, records, { editedAt: now, isCreation, onProgress });
   return records;
 }
 

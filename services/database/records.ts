@@ -87,6 +87,8 @@ export async function readVersions(
 interface WriteOptions {
   /** The device's time of a local edit. It marks `updatedAt` as provisional until sync has corrected it. */
   editedAt?: Date;
+  /** Applies to the records that have no row yet. See `RowVersion.isCreation`. */
+  isCreation?: boolean;
   onProgress?(writtenCount: number): void;
 }
 
@@ -95,7 +97,7 @@ export async function writeRecords<Item extends RecordMetadata>(
   transaction: SqlConnection,
   table: RecordTable<Item>,
   records: readonly (Item | TombstoneRow)[],
-  { editedAt, onProgress }: WriteOptions = {},
+  { editedAt, isCreation, onProgress }: WriteOptions = {},
 ): Promise<void> {
   const columns = Object.values<string>(table.columns);
   const values = Object.keys(table.columns).map((field) => `value ->> '${field}'`);
@@ -103,13 +105,13 @@ export async function writeRecords<Item extends RecordMetadata>(
   // Without a WHERE clause, SQLite would read ON as the start of a join condition.
   const sql = `
     INSERT INTO ${table.name} (owner_key, edited_at_ms, is_creation, ${columns.join(', ')})
-    SELECT coalesce(value ->> 'userId', ''), ?1, ?1 IS NOT NULL, ${values.join(', ')} FROM json_each(?2) WHERE true
+    SELECT coalesce(value ->> 'userId', ''), ?1, ?2, ${values.join(', ')} FROM json_each(?3) WHERE true
     ON CONFLICT DO UPDATE SET ${assignments.join(', ')}, edited_at_ms = ?1,
       replaced_updated_at = ${LAST_FINAL_UPDATED_AT}, is_creation = 0, rejection_code = NULL`;
 
   for (let startIndex = 0; startIndex < records.length; startIndex += BATCH_ROW_COUNT) {
     const batch = records.slice(startIndex, startIndex + BATCH_ROW_COUNT);
-    await transaction.run(sql, [editedAt?.getTime() ?? null, JSON.stringify(batch)]);
+    await transaction.run(sql, [editedAt?.getTime() ?? null, isCreation ? 1 : 0, JSON.stringify(batch)]);
     onProgress?.(startIndex + batch.length);
   }
 }

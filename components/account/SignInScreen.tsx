@@ -1,0 +1,53 @@
+import { useEffect, useEffectEvent } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/common/Button';
+import { Screen } from '@/components/common/Screen';
+import { useAccountEmail } from '@/hooks/useAccount';
+import { useAndroidBack } from '@/hooks/useAndroidBack';
+import { useGoBack } from '@/hooks/useGoBack';
+import { useSignInForm } from '@/hooks/useSignInForm';
+import { useShowToast } from '@/hooks/useToast';
+
+import { CodeStep } from './CodeStep';
+import { EmailStep } from './EmailStep';
+
+/** Returns to the screen that opened it as soon as the user is signed in. */
+export function SignInScreen() {
+  const { t } = useTranslation();
+  const goBack = useGoBack();
+  const showToast = useShowToast();
+  const accountEmail = useAccountEmail();
+  const form = useSignInForm();
+  const { sentEmail, activity } = form;
+
+  const finishSignIn = useEffectEvent((email: string) => {
+    showToast({ message: t('account.signIn.done', { email }) });
+    goBack();
+  });
+  useEffect(() => {
+    if (accountEmail !== null) finishSignIn(accountEmail);
+  }, [accountEmail]);
+  useAndroidBack(sentEmail === null ? null : form.returnToEmail);
+
+  const action =
+    sentEmail === null
+      ? {
+          label: t('account.signIn.sendCode'),
+          isBusy: activity === 'sending',
+          disabled: !form.canSend,
+          onPress: form.sendCode,
+        }
+      : {
+          label: t('account.signIn.title'),
+          isBusy: activity === 'verifying',
+          disabled: !form.canVerify,
+          onPress: form.submitCode,
+        };
+
+  return (
+    <Screen isForm title={t('account.signIn.title')} footer={<Button {...action} />}>
+      {sentEmail === null ? <EmailStep form={form} /> : <CodeStep form={form} email={sentEmail} />}
+    </Screen>
+  );
+}
