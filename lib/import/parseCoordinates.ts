@@ -1,4 +1,5 @@
 import type { Coordinates } from '@/lib/catalog/types';
+import { roundCoordinate } from '@/lib/places/placeNames';
 
 import { parseDecimal } from './parseCells';
 import { isInSweden, RT_90, SWEREF_99_TM } from './swedishGeography';
@@ -20,7 +21,7 @@ function parseAxis(text: string): number {
 function convertGridPosition(northing: number, easting: number): Coordinates | null {
   if (northing < 6_000_000 || northing > 7_750_000 || easting < 150_000 || easting > 1_950_000) return null;
   const { x, y } = (easting < 1_100_000 ? SWEREF_99_TM : RT_90).inverse({ x: easting, y: northing });
-  return { lat: Math.round(y * 1e6) / 1e6, lng: Math.round(x * 1e6) / 1e6 };
+  return { lat: roundCoordinate(y), lng: roundCoordinate(x) };
 }
 
 /** Parses WGS84, SWEREF 99 TM or RT90 coordinates; null when they are none of these. */

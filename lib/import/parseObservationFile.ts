@@ -12,7 +12,7 @@ import type { ParsedObservationFile, ParseOptions } from './types';
  * Reads an Artportalen, eBird or Blåhake export, a spreadsheet or a list of species names.
  * Rejects with an `ImportError` when the file as a whole cannot be read.
  *
- * This module pulls in the taxon index and the file libraries, so the app loads it with `import()`.
+ * This module loads the taxon index and the file libraries, so only the import route may depend on it.
  */
 export async function parseObservationFile(
   bytes: Uint8Array,

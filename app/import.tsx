@@ -1,0 +1,5 @@
+import { ImportScreen } from '@/components/transfer/ImportScreen';
+
+export default function ImportRoute() {
+  return <ImportScreen />;
+}
