@@ -1,0 +1,447 @@
+import { falcon } from '../bodyPlans/falcon';
+import { hawk } from '../bodyPlans/hawk';
+import type { Color, Figure, Mark } from '../core/types';
+import { RAPTOR_YELLOW, createHookedBill } from '../raptorParts';
+
+const falconEye = { iris: '#24160e', ring: RAPTOR_YELLOW, ringWidth: 0.22 };
+
+function createMoustache(color: Color, width: number): Mark {
+  return {
+    frame: 'head',
+    stroke: '-0.46,-0.05 -0.46,0.35 -0.3,0.82',
+    width: [width, width, width * 0.8, width * 0.2],
+    color,
+  };
+}
+function createHelmet(color: Color): Mark {
+  return {
+    frame: 'head',
+    polygon: '-1.3,-0.1! -0.7,0.06 -0.1,0.14 0.3,0.1 0.7,0.55 1.3,0.9! 1.6,-1.3! -1.3,-1.3!',
+    color,
+  };
+}
+
+const kestrel: Figure = {
+  speciesId: 'falco-tinnunculus',
+  plumage: 'male',
+  plan: falcon,
+  proportions: { tailLength: 1.15, wingLength: 0.96, plumpness: 0.94 },
+  bill: createHookedBill(0.38, 0.44),
+  eye: falconEye,
+  legs: { color: RAPTOR_YELLOW, feathering: 0.62 },
+  upperparts: '#b9663a',
+  underparts: '#e9cb9e',
+  regions: {
+    mantle: { pattern: { kind: 'drops', color: '#2a1f1b', size: 0.6, density: 0.6 } },
+    head: '#8e9aa9',
+    cheek: { color: '#cfd0cc', edge: 'soft' },
+    throat: '#f0e3c6',
+    rump: '#8e9aa9',
+  },
+  wing: {
+    all: '#352d2a',
+    coverts: { color: '#bd6a3c', mirror: '#241b18' },
+    scapulars: { color: '#bd6a3c', mirror: '#241b18' },
+    tertials: { color: '#bd6a3c', mirror: '#241b18' },
+    secondaries: '#a55a33',
+  },
+  tail: { color: '#96a1af', bands: [[0.8, 0.96, '#1d1c20']], tip: '#f1eee6', tipLength: 0.04 },
+  marks: [
+    createMoustache('#4d5560', 0.17),
+    {
+      frame: 'body',
+      box: [1.7, 0.48, 4.5, 1.2],
+      pattern: { kind: 'drops', color: '#3a2a22', size: 0.7, density: 0.6 },
+    },
+    {
+      frame: 'wing',
+      layer: 'front',
+      polygon: '0.08,0 0.14,-0.28 0.4,-0.3 0.52,-0.15 0.36,0.12 0.18,0.16',
+      pattern: { kind: 'drops', color: '#241b18', size: 0.85, density: 0.55 },
+    },
+  ],
+};
+
+const redFootedFalcon: Figure = {
+  ...kestrel,
+  speciesId: 'falco-vespertinus',
+  plumage: 'male',
+  setting: 'branch',
+  proportions: { plumpness: 0.92, wingLength: 1.04, tailLength: 0.95 },
+  bill: createHookedBill(0.36, 0.42, '#e8562a'),
+  eye: { ...falconEye, ring: '#e8562a', ringWidth: 0.32 },
+  legs: { color: '#e8562a', thigh: '#b5482a', feathering: 0.66 },
+  upperparts: '#3b4049',
+  underparts: '#747d89',
+  regions: { head: '#353a42', vent: '#a9442a' },
+  wing: { all: '#3d424b', scapulars: '#3b4049', primaries: '#9aa3ad' },
+  tail: '#2c2f36',
+  marks: [],
+};
+
+const merlin: Figure = {
+  ...kestrel,
+  speciesId: 'falco-columbarius',
+  plumage: 'male',
+  setting: 'rock',
+  proportions: { wingLength: 0.88, tailLength: 0.95, head: 1.05 },
+  upperparts: '#63778e',
+  underparts: '#e5b783',
+  regions: {
+    head: { color: '#d9b58a', pattern: { kind: 'streaks', color: '#6a5040', size: 0.4 } },
+    nape: { color: '#cf9256', pattern: { kind: 'streaks', color: '#4d3626', size: 0.5 } },
+    crown: { color: '#5f7288', pattern: { kind: 'streaks', color: '#272d36', size: 0.4 } },
+    supercilium: '#efe2c8',
+    throat: '#f4ecda',
+  },
+  wing: {
+    all: '#5b6e85',
+    coverts: { color: '#667b93', center: '#272d36', centerWidth: 0.1 },
+    scapulars: { color: '#667b93', center: '#272d36', centerWidth: 0.1 },
+    primaries: '#2b2f38',
+  },
+  tail: { color: '#6d8097', bands: [[0.78, 0.96, '#1d1c20']], tip: '#f1eee6', tipLength: 0.04 },
+  marks: [
+    createMoustache('#80705f', 0.1),
+    {
+      frame: 'body',
+      box: [1.7, 0.48, 4.9, 1.2],
+      pattern: { kind: 'streaks', color: '#5b3822', size: 0.9, density: 0.9, weight: 1.2 },
+    },
+  ],
+};
+
+const hobby: Figure = {
+  ...kestrel,
+  speciesId: 'falco-subbuteo',
+  plumage: 'adult',
+  setting: 'branch',
+  proportions: { plumpness: 0.9, wingLength: 1.1, tailLength: 0.88 },
+  legs: { color: RAPTOR_YELLOW, thigh: '#cb5229', feathering: 0.72 },
+  upperparts: '#414a57',
+  underparts: '#f2e9d4',
+  regions: { head: '#f8f4e8', vent: '#bd4b27' },
+  wing: { all: '#3e4652', scapulars: '#465060', primaries: '#282c34' },
+  tail: '#464e5a',
+  marks: [
+    createHelmet('#23262d'),
+    createMoustache('#23262d', 0.3),
+    { frame: 'head', stroke: '0.2,0 0.25,0.42', width: [0.34, 0.05], color: '#23262d' },
+    { frame: 'head', stroke: '-0.85,-0.32 -0.45,-0.44 -0.1,-0.38', width: 0.06, color: '#f2e9d4' },
+    {
+      frame: 'body',
+      box: [1.75, 0.48, 4.6, 1.2],
+      pattern: { kind: 'streaks', color: '#24232a', size: 1.2, weight: 1.7 },
+    },
+  ],
+};
+
+const peregrine: Figure = {
+  ...kestrel,
+  speciesId: 'falco-peregrinus',
+  plumage: 'adult',
+  setting: 'rock',
+  proportions: { plumpness: 1.1, tailLength: 0.86, tailWidth: 1.15, legThickness: 1.3, head: 1.04 },
+  bill: createHookedBill(0.46, 0.52),
+  legs: { color: RAPTOR_YELLOW, thigh: '#dcdcd8', feathering: 0.7 },
+  upperparts: '#566373',
+  underparts: '#f4f0e6',
+  regions: { head: '#faf7ee', hindneck: '#333943' },
+  wing: {
+    all: { color: '#5f6d7e', bars: '#424c5a', barCount: 4 },
+    coverts: { color: '#617082', center: '#454f5d', edge: '#8794a3' },
+    scapulars: { color: '#5b697b', center: '#414a58', edge: '#8794a3' },
+    primaries: '#2c313a',
+  },
+  tail: { color: '#788595', bars: '#38404b', barCount: 8, tip: '#e8e6de', tipLength: 0.03 },
+  marks: [
+    createHelmet('#22252c'),
+    createMoustache('#22252c', 0.56),
+    { frame: 'body', box: [2.5, 0.46, 6, 1.2], pattern: { kind: 'bars', color: '#33363e', size: 0.75 } },
+    { frame: 'body', box: [2.1, 0.5, 2.5, 1.2], pattern: { kind: 'spots', color: '#33363e', size: 0.5, density: 0.4 } },
+  ],
+};
+
+export const figures: Figure[] = [
+  kestrel,
+  {
+    ...kestrel,
+    speciesId: 'falco-tinnunculus',
+    plumage: 'female',
+    upperparts: '#ab6c40',
+    regions: {
+      mantle: { pattern: { kind: 'bars', color: '#35261e', size: 0.7 } },
+      head: { color: '#b98758', pattern: { kind: 'streaks', color: '#4a3222', size: 0.4 } },
+      cheek: { color: '#dccbb0', edge: 'soft' },
+      throat: '#f0e3c6',
+    },
+    wing: {
+      all: { color: '#b37344', bars: '#35261e', barCount: 6 },
+      coverts: { color: '#b37344', bars: '#35261e', barCount: 3 },
+      scapulars: { color: '#b37344', bars: '#35261e', barCount: 3 },
+      primaries: '#352d2a',
+    },
+    tail: {
+      color: '#b07c52',
+      bars: '#35261e',
+      barCount: 9,
+      barWidth: 0.3,
+      bands: [[0.84, 0.96, '#241d1a']],
+      tip: '#eee2c8',
+      tipLength: 0.04,
+    },
+    marks: [
+      createMoustache('#4d3a2c', 0.17),
+      {
+        frame: 'body',
+        box: [1.7, 0.48, 4.6, 1.2],
+        pattern: { kind: 'streaks', color: '#4a3222', size: 0.9, density: 0.9, weight: 1.2 },
+      },
+    ],
+  },
+  {
+    ...kestrel,
+    speciesId: 'falco-naumanni',
+    plumage: 'male',
+    setting: 'rock',
+    proportions: { plumpness: 0.9, tailLength: 1.05, wingLength: 1.02 },
+    underparts: '#e8b98a',
+    regions: { head: '#8498b2', throat: '#f0e3c6', rump: '#8e9fb5' },
+    wing: { all: '#2f2b2b', coverts: '#bf6638', scapulars: '#bf6638', greaterCoverts: '#8a9db6', tertials: '#8a9db6' },
+    marks: [
+      {
+        frame: 'body',
+        box: [2.6, 0.48, 4.4, 1.2],
+        pattern: { kind: 'spots', color: '#3a2a22', size: 0.55, density: 0.25 },
+      },
+    ],
+  },
+  redFootedFalcon,
+  {
+    ...redFootedFalcon,
+    speciesId: 'falco-vespertinus',
+    plumage: 'female',
+    legs: { color: '#ea7d2c', feathering: 0.66 },
+    bill: createHookedBill(0.36, 0.42, '#ea7d2c'),
+    eye: { ...falconEye, ring: '#ea7d2c' },
+    upperparts: '#6e7b8b',
+    underparts: '#e5a867',
+    regions: { hood: '#d98c47', face: '#f7f1e2', throat: '#f7f1e2' },
+    wing: {
+      all: { color: '#778596', bars: '#343a45', barCount: 4 },
+      scapulars: { color: '#778596', bars: '#343a45', barCount: 3 },
+      primaries: '#3b414b',
+    },
+    tail: { color: '#808d9c', bars: '#343a45', barCount: 9 },
+    marks: [
+      { frame: 'head', ellipse: [-0.36, -0.1, 0.46, 0.27], color: '#2a282b' },
+      { frame: 'head', stroke: '-0.48,0 -0.42,0.5', width: [0.26, 0.04], color: '#2a282b' },
+    ],
+  },
+  {
+    ...redFootedFalcon,
+    speciesId: 'falco-amurensis',
+    plumage: 'male',
+    setting: 'post',
+    underparts: '#a0a9b3',
+    regions: { head: '#4a525e', cheek: { color: '#8c96a2', edge: 'soft' }, vent: '#b4532e' },
+    wing: { all: '#464e5a', scapulars: '#424a55', primaries: '#6d7681' },
+    tail: '#59616c',
+    marks: [{ frame: 'wing', stroke: '0.03,0.14 0.12,0.33 0.3,0.42', width: 18, color: '#f6f6f2' }],
+  },
+  merlin,
+  {
+    ...merlin,
+    speciesId: 'falco-columbarius',
+    plumage: 'female',
+    upperparts: '#62503f',
+    underparts: '#eee2c8',
+    regions: {
+      head: { color: '#cdb998', pattern: { kind: 'streaks', color: '#5a4433', size: 0.4, density: 1.3 } },
+      crown: { color: '#6c5641', pattern: { kind: 'streaks', color: '#33271e', size: 0.4 } },
+      supercilium: '#efe2c8',
+      throat: '#f4ecda',
+    },
+    wing: {
+      all: { color: '#5b4a3a', notches: '#a98c63' },
+      coverts: { color: '#62503f', edge: '#86704f' },
+      scapulars: { color: '#62503f', edge: '#86704f' },
+      primaries: '#382e27',
+    },
+    tail: { color: '#4a3c30', bars: '#d3bf98', barCount: 6, barWidth: 0.28 },
+    marks: [
+      createMoustache('#62503f', 0.13),
+      { frame: 'body', box: [1.6, 0.48, 4.9, 1.2], pattern: { kind: 'streaks', color: '#664428', weight: 1.8 } },
+    ],
+  },
+  {
+    ...hobby,
+    speciesId: 'falco-eleonorae',
+    plumage: 'adult',
+    setting: 'rock',
+    proportions: { plumpness: 0.88, wingLength: 1.14, tailLength: 1.12 },
+    legs: { color: '#cfc55c', thigh: '#a65a30', feathering: 0.68 },
+    upperparts: '#3a3634',
+    underparts: '#bb7543',
+    regions: { head: '#f3e8cf' },
+    wing: { all: '#383534', scapulars: '#403b39', primaries: '#262425' },
+    tail: '#45403d',
+    marks: [
+      createHelmet('#292626'),
+      createMoustache('#292626', 0.28),
+      {
+        frame: 'body',
+        box: [1.8, 0.48, 5, 1.2],
+        pattern: { kind: 'streaks', color: '#292626', density: 1.1, weight: 1.2 },
+      },
+    ],
+  },
+  hobby,
+  peregrine,
+  {
+    ...peregrine,
+    speciesId: 'falco-peregrinus',
+    plumage: 'juvenile',
+    bill: createHookedBill(0.46, 0.52, '#a5b7c2'),
+    eye: { ...falconEye, ring: '#a5b7c2' },
+    legs: { color: '#d0c878', feathering: 0.7 },
+    upperparts: '#54453a',
+    underparts: '#e6d0a6',
+    regions: { head: '#eddfc0' },
+    wing: {
+      all: { color: '#4d4036', edge: '#9b8160' },
+      scapulars: { color: '#54453a', edge: '#a98c63' },
+      primaries: '#332b26',
+    },
+    tail: { color: '#54453a', bars: '#b39a74', barCount: 7, barWidth: 0.22, tip: '#eee2c8', tipLength: 0.05 },
+    marks: [
+      createHelmet('#46392f'),
+      createMoustache('#382d26', 0.42),
+      { frame: 'head', stroke: '-0.9,-0.35 -0.3,-0.5 0.7,-0.2', width: 0.12, color: '#cdb58c' },
+      {
+        frame: 'body',
+        box: [1.7, 0.46, 5.2, 1.2],
+        pattern: { kind: 'streaks', color: '#4a3626', size: 1.1, weight: 1.6 },
+      },
+    ],
+  },
+  {
+    ...peregrine,
+    speciesId: 'falco-biarmicus',
+    plumage: 'adult',
+    proportions: { plumpness: 1.02, legThickness: 1.2 },
+    upperparts: '#6b717a',
+    underparts: '#f2e6d2',
+    regions: { head: '#f6efe0', crown: '#c88a52', nape: '#c07f49', eyeStripe: '#35353a', forehead: '#f6efe0' },
+    wing: {
+      all: { color: '#6c737d', bars: '#4c5159', barCount: 4 },
+      coverts: { color: '#686f79', edge: '#9c9c99' },
+      scapulars: { color: '#686f79', edge: '#9c9c99' },
+      primaries: '#35383e',
+    },
+    marks: [
+      createMoustache('#35353a', 0.17),
+      { frame: 'head', stroke: '-0.75,-0.75 -0.55,-0.45 -0.2,-0.36', width: 0.13, color: '#35353a' },
+      {
+        frame: 'body',
+        box: [2.4, 0.46, 4.9, 1.2],
+        pattern: { kind: 'spots', color: '#4a423e', size: 0.65, density: 0.45 },
+      },
+    ],
+  },
+  {
+    ...peregrine,
+    speciesId: 'falco-rusticolus',
+    plumage: 'adult',
+    proportions: {
+      plumpness: 1.16,
+      legLength: 1.06,
+      wingLength: 0.9,
+      tailLength: 1.04,
+      tailWidth: 1.3,
+      legThickness: 1.5,
+    },
+    legs: { color: '#dfc765', thigh: '#e6e6e2', feathering: 0.82 },
+    upperparts: '#858b92',
+    underparts: '#f3f2ed',
+    regions: {
+      head: { color: '#d9dad8', pattern: { kind: 'streaks', color: '#5b6068', size: 0.45, density: 1.2 } },
+      crown: { color: '#8f949a', pattern: { kind: 'streaks', color: '#4c5159', size: 0.4 } },
+      earCoverts: { color: '#92979d', edge: 'soft' },
+      supercilium: '#eeeeea',
+      throat: '#f6f5f0',
+    },
+    wing: {
+      all: { color: '#747b84', bars: '#cfd2d3', barCount: 5, barWidth: 0.3 },
+      coverts: { color: '#747b84', bars: '#c3c7c9', barCount: 2, barWidth: 0.3, edge: '#dcdedd' },
+      scapulars: { color: '#747b84', bars: '#c3c7c9', barCount: 3, barWidth: 0.3, edge: '#dcdedd' },
+      primaries: { color: '#50555d', notches: '#aeb2b5' },
+    },
+    tail: { color: '#bfc3c5', bars: '#666c75', barCount: 10 },
+    marks: [
+      createMoustache('#787d85', 0.16),
+      {
+        frame: 'body',
+        box: [1.8, 0.46, 5.2, 1.2],
+        pattern: { kind: 'drops', color: '#4c5159', size: 0.7, density: 0.75 },
+      },
+    ],
+  },
+  {
+    ...peregrine,
+    speciesId: 'falco-cherrug',
+    plumage: 'adult',
+    setting: 'post',
+    proportions: { plumpness: 1.12, wingLength: 0.94, tailLength: 1.04, legThickness: 1.3 },
+    legs: { color: '#d6c67c', thigh: '#7d6046', feathering: 0.75 },
+    upperparts: '#86664a',
+    underparts: '#f1e9d7',
+    regions: {
+      head: '#f1e9d7',
+      crown: { color: '#dcc8a4', pattern: { kind: 'streaks', color: '#7a5a3e', size: 0.4 } },
+      nape: { pattern: { kind: 'streaks', color: '#7a5a3e', size: 0.45 } },
+      eyeStripe: '#97795b',
+    },
+    wing: {
+      all: { color: '#6b523c', edge: '#a9855a' },
+      coverts: { color: '#7d5f44', edge: '#c79c66' },
+      scapulars: { color: '#7d5f44', edge: '#c79c66' },
+      primaries: '#40342b',
+    },
+    tail: { color: '#85694e', notches: '#e2d0ae', barCount: 8 },
+    marks: [
+      createMoustache('#7d6046', 0.12),
+      {
+        frame: 'body',
+        box: [1.9, 0.46, 5, 1.2],
+        pattern: { kind: 'drops', color: '#6b4c33', size: 0.9, density: 0.8 },
+      },
+    ],
+  },
+  {
+    speciesId: 'caracara-plancus',
+    plumage: 'adult',
+    plan: hawk,
+    setting: 'grass',
+    proportions: { neck: 1.25, legLength: 1.35, legThickness: 1.35, tailLength: 0.8, wingLength: 1.1, tailLift: 12 },
+    bill: { shape: 'hooked', length: 0.75, depth: 0.7, color: '#c3d0d6', cere: '#ec7a32' },
+    eye: { iris: '#6b4722', size: 0.75 },
+    legs: { color: RAPTOR_YELLOW, thigh: '#33281f', feathering: 0.5 },
+    upperparts: '#382c24',
+    underparts: '#33281f',
+    regions: { undertailCoverts: '#efe6d0' },
+    wing: { all: '#33281f', scapulars: '#382c24', primaries: { color: '#26201c', bands: [[0.5, 0.72, '#ddd2b9']] } },
+    tail: { color: '#eee6d2', bars: '#75655a', barCount: 12, barWidth: 0.25, tip: '#26201c', tipLength: 0.22 },
+    crest: { color: '#211c1a', length: 1.4, angle: -2, spread: 16 },
+    marks: [
+      { frame: 'body', box: [-1, -1, 2.9, 2], color: '#efe3c6' },
+      {
+        frame: 'body',
+        box: [1.8, -1, 3.2, 2],
+        pattern: { kind: 'bars', color: '#33281f', size: 0.7, density: 1.3, weight: 1.2 },
+      },
+      { frame: 'head', polygon: '-1.2,-0.35! -0.3,-0.38 1.3,-0.1! 1.3,-1.2! -1.2,-1.2!', color: '#211c1a' },
+      { frame: 'head', polygon: '-1.2,-0.36! -0.4,-0.38 -0.15,-0.12 -0.5,0.35 -1.2,0.5!', color: '#ec7a32' },
+    ],
+  },
+];
