@@ -12,8 +12,7 @@ function applyFontScale() {
     const { fontSize } = TEXT_STYLES[variant as TextVariant];
     return `[style*="font-size: ${fontSize}px"] { text-size-adjust: ${Math.min(fontScale, maxScale) * 100}% }`;
   });
-  fontScaleSheet.textContent = [`:root { text-size-adjust: ${fontScale * 100}% }`, ...cappedRules].join('
-');
+  fontScaleSheet.textContent = [`:root { text-size-adjust: ${fontScale * 100}% }`, ...cappedRules].join(' ');
 }
 applyFontScale();
 useDevSettings.subscribe(applyFontScale);

@@ -211,6 +211,6 @@ describe('editing', () => {
 
     await pressButton('Close');
 
-    expect(await screen.findByRole('heading', { name: 'Discard your changes?' })).toBeVisible();
+    await waitFor(() => expect(screen.getByRole('heading', { name: 'Discard your changes?' })).toBeVisible());
   });
 });
