@@ -36,6 +36,12 @@ describe('importing occurrences', () => {
     ]);
   });
 
+  it('reads numbers as a spreadsheet rewrites them', async () => {
+    await importOccurrences({ decimalLatitude: '59,3293', decimalLongitude: '18,0686', individualCount: '50.0' });
+
+    expect(await app.api.listSightings()).toMatchObject([{ ...HOME, count: 50 }]);
+  });
+
   it('changes nothing when the file is imported again', async () => {
     await importOccurrences({ occurrenceID: 'a' });
 
@@ -48,6 +54,14 @@ describe('importing occurrences', () => {
     await importOccurrences({ occurrenceID: 'a', individualCount: '5' }, { occurrenceID: 'a', individualCount: '3' });
 
     expect(await app.api.listSightings()).toMatchObject([{ count: 3 }]);
+  });
+
+  it('withdraws a sighting whose identification has become uncertain', async () => {
+    await importOccurrences({ occurrenceID: 'a' });
+
+    await importOccurrences({ occurrenceID: 'a', identificationQualifier: '?' });
+
+    expect(await app.api.listSightings()).toEqual([]);
   });
 
   it.each([

@@ -1,4 +1,4 @@
-import { QueryRunnerAlreadyReleasedError } from 'typeorm';
+import { QueryRunnerAlreadyReleasedError, QueryRunnerProviderAlreadyReleasedError } from 'typeorm';
 import { getErrorCode } from '../common/describe-error.js';
 
 // Socket errors, and the SQLSTATE classes for connection failure, exhausted resources and shutdown.
@@ -8,7 +8,9 @@ const CONNECTION_ERROR_MESSAGE = /Connection terminated|is not queryable|timeout
 
 export function isConnectionError(error: unknown): boolean {
   return (
+    // TypeORM releases the query runner of a transaction whose connection breaks.
     error instanceof QueryRunnerAlreadyReleasedError ||
+    error instanceof QueryRunnerProviderAlreadyReleasedError ||
     CONNECTION_ERROR_CODE.test(getErrorCode(error) ?? '') ||
     (error instanceof Error && CONNECTION_ERROR_MESSAGE.test(error.message))
   );

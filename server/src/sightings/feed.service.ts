@@ -10,20 +10,22 @@ import { mergeRepeats } from './merge-repeats.js';
 export const RECENT_DAY_COUNT = 7;
 const MAX_FEED_ROW_COUNT = 1000;
 
+const DISTANCE_KM_SQL = buildDistanceKmSql('$1', '$2', 'lat', 'lng');
+
 // Most repeats have identical coordinates and are merged here. `mergeRepeats` merges the rest.
 const NEAREST_SIGHTINGS_SQL = `
   SELECT id AS "sightingId", species_id AS "speciesId", to_char(observed_on::timestamp, 'YYYY-MM-DD') AS "observedOn",
     lat, lng, place_name AS "placeName", count
   FROM (
-    SELECT min(id COLLATE "C") AS id, species_id, observed_on, lat, lng, place_name, max(count) AS count,
-      ${buildDistanceKmSql('$1', '$2', 'lat', 'lng')} AS distance_km
+    SELECT rarity_rank, min(id COLLATE "C") AS id, species_id, observed_on, lat, lng, place_name, max(count) AS count,
+      ${DISTANCE_KM_SQL} AS distance_km
     FROM sightings
-    WHERE rarity_rank = $4 AND observed_on = ANY ($5::date[]) AND lat BETWEEN $6 AND $7 AND lng BETWEEN $8 AND $9
-    GROUP BY observed_on, lat, lng, species_id, place_name
-    ORDER BY distance_km, observed_on DESC, id LIMIT $10 OFFSET $11
+    WHERE rarity_rank = ANY ($4::smallint[]) AND observed_on = ANY ($5::date[]) AND lat BETWEEN $6 AND $7 AND lng BETWEEN $8 AND $9
+    GROUP BY rarity_rank, observed_on, lat, lng, species_id, place_name
+    HAVING ${DISTANCE_KM_SQL} <= $3
+    ORDER BY rarity_rank, distance_km, observed_on DESC, id LIMIT $10 OFFSET $11
   ) AS nearest
-  WHERE distance_km <= $3
-  ORDER BY distance_km, observed_on DESC, id`;
+  ORDER BY rarity_rank, distance_km, observed_on DESC, id`;
 
 @Injectable()
 export class FeedService {
@@ -32,33 +34,27 @@ export class FeedService {
     private readonly clock: Clock,
   ) {}
 
-  /** Reads one rarity class at a time, so the many common birds are not read once rarer ones fill the feed. */
   async listNearbySightings(query: SightingsQuery): Promise<NearbySighting[]> {
-    const now = this.clock.getNow();
-    // The range includes tomorrow, which a device east of Sweden reaches first.
-    const dates = Array.from({ length: (query.days ?? RECENT_DAY_COUNT) + 1 }, (_, index) =>
-      getSwedishDate(now, 1 - index),
-    );
-    const feed: NearbySighting[] = [];
-    for (const rarityRank of Object.values(RARITY_RANKS)) {
-      if (feed.length === MAX_FEED_ROW_COUNT) break;
-      feed.push(...(await this.listNearestOfRank(query, dates, rarityRank, MAX_FEED_ROW_COUNT - feed.length)));
-    }
-    return feed;
+    const { rare, unusual, scarce, common } = RARITY_RANKS;
+    const rarerSightings = await this.listNearest(query, [rare, unusual, scarce], MAX_FEED_ROW_COUNT, query.radiusKm);
+    const remainingRowCount = MAX_FEED_ROW_COUNT - rarerSightings.length;
+    if (remainingRowCount === 0) return rarerSightings;
+    // A city has tens of thousands of reports of common birds and only the nearest are needed, so start close.
+    return [...rarerSightings, ...(await this.listNearest(query, [common], remainingRowCount, query.radiusKm / 16))];
   }
 
-  /** Reads outwards from the centre until `rowCount` merged sightings are found or the radius is exhausted. */
-  private async listNearestOfRank(query: SightingsQuery, dates: string[], rarityRank: number, rowCount: number) {
+  /** Doubles the radius until `rowCount` merged sightings are found or the radius of the query is reached. */
+  private async listNearest(query: SightingsQuery, rarityRanks: number[], rowCount: number, initialRadiusKm: number) {
+    const dates = this.listRecentDates(query.days ?? RECENT_DAY_COUNT);
     const reports: NearbySighting[] = [];
-    // A city has tens of thousands of reports of common birds, and only the nearest are needed.
-    let radiusKm = rarityRank === RARITY_RANKS.common ? query.radiusKm / 8 : query.radiusKm;
+    let radiusKm = initialRadiusKm;
     // Merging shortens the list by an unknown amount, so each query reads some rows more than are missing.
     let spareRowCount = 50;
     let missingRowCount = rowCount;
     while (true) {
       const limit = missingRowCount + spareRowCount;
       const { south, north, west, east } = getBoundingBox(query, radiusKm);
-      const filter = [query.lat, query.lng, radiusKm, rarityRank, dates, south, north, west, east];
+      const filter = [query.lat, query.lng, radiusKm, rarityRanks, dates, south, north, west, east];
       const page = await this.dataSource.query<NearbySighting[]>(NEAREST_SIGHTINGS_SQL, [
         ...filter,
         limit,
@@ -73,5 +69,11 @@ export class FeedService {
       else if (radiusKm < query.radiusKm) radiusKm *= 2;
       else return sightings;
     }
+  }
+
+  /** Includes tomorrow, which a device east of Sweden reaches first. */
+  private listRecentDates(dayCount: number): string[] {
+    const now = this.clock.getNow();
+    return Array.from({ length: dayCount + 1 }, (_, index) => getSwedishDate(now, 1 - index));
   }
 }

@@ -1,7 +1,7 @@
+import { z } from 'zod';
 import type { Catalog, Species } from '../../catalog/catalog.js';
 import {
   calendarDateSchema,
-  createNumericTextSchema,
   latitudeSchema,
   longitudeSchema,
   MAX_PLACE_NAME_LENGTH,
@@ -28,8 +28,11 @@ export type SkipReason =
   | 'invalid position'
   | 'wrong field count';
 
-const latitudeTextSchema = createNumericTextSchema(latitudeSchema);
-const longitudeTextSchema = createNumericTextSchema(longitudeSchema);
+const individualCountSchema = z.int32().positive();
+
+export function getImportedSightingId(occurrence: Occurrence): string {
+  return createSightingId('imported', occurrence.occurrenceID);
+}
 
 export class OccurrenceConverter {
   private readonly taxa: TaxonResolver;
@@ -59,15 +62,16 @@ export class OccurrenceConverter {
     if (observedOn > this.lastDate) return 'future date';
     if (observedOn < this.firstDate) return 'too old';
 
-    const lat = latitudeTextSchema.safeParse(occurrence.decimalLatitude).data;
-    const lng = longitudeTextSchema.safeParse(occurrence.decimalLongitude).data;
+    // A Swedish spreadsheet writes a decimal comma, which is unambiguous in degrees.
+    const lat = parseNumber(occurrence.decimalLatitude.replace(',', '.'), latitudeSchema);
+    const lng = parseNumber(occurrence.decimalLongitude.replace(',', '.'), longitudeSchema);
     if (lat === undefined || lng === undefined) return 'invalid position';
 
     return {
-      sightingId: createSightingId('imported', occurrence.occurrenceID),
+      sightingId: getImportedSightingId(occurrence),
       species,
       observedOn,
-      count: /^[1-9]\d{0,8}$/.test(occurrence.individualCount) ? Number(occurrence.individualCount) : null,
+      count: parseNumber(occurrence.individualCount, individualCountSchema) ?? null,
       ...this.getPublicPlace(occurrence, species, { lat, lng }),
     };
   }
@@ -88,7 +92,7 @@ function isOtherThanBird(occurrence: Occurrence): boolean {
 }
 
 function isAbsent({ occurrenceStatus, individualCount }: Occurrence): boolean {
-  return /absent|not ?detected/i.test(occurrenceStatus) || individualCount === '0';
+  return /absent|not ?detected/i.test(occurrenceStatus) || /^0(\.0)?$/.test(individualCount);
 }
 
 function isHybrid({ taxonRank, scientificName }: Occurrence): boolean {
@@ -103,6 +107,10 @@ function isUncertain(occurrence: Occurrence): boolean {
     /uncertain|osäker/i.test(occurrence.identificationRemarks) ||
     /uncertain|reject|not approved|osäker|underkänd/i.test(occurrence.identificationVerificationStatus)
   );
+}
+
+function parseNumber(text: string, schema: z.ZodNumber): number | undefined {
+  return /^-?\d+(\.\d+)?$/.test(text) ? schema.safeParse(Number(text)).data : undefined;
 }
 
 /** Returns the Swedish calendar date on which an ISO 8601 date, time or interval starts. */
