@@ -19,6 +19,8 @@ export function createSignedOutError(): ApiError {
 
 /** One sign-in on this device, from the verified code to the sign-out. It holds the tokens and rotates them. */
 export class Session {
+  /** Grows with each refresh, and so identifies the tokens that a request was sent with. */
+  tokenVersion = 0;
   private tokens: AuthTokens | null = null;
   private runningRefresh: Promise<void> | null = null;
   private readonly abortController = new AbortController();
@@ -46,9 +48,9 @@ export class Session {
     return (await this.getTokens()).accessToken;
   }
 
-  /** Replaces `rejectedAccessToken`, unless that has happened already. Parallel calls share one request. */
-  refreshAccessToken(rejectedAccessToken: string | undefined): Promise<void> {
-    if (this.tokens?.accessToken !== rejectedAccessToken) return Promise.resolve();
+  /** Replaces the tokens of `rejectedVersion`, unless that has happened already. Parallel calls share one request. */
+  refreshAccessToken(rejectedVersion: number | undefined): Promise<void> {
+    if (this.tokenVersion !== rejectedVersion) return Promise.resolve();
     this.runningRefresh ??= this.rotateTokens().finally(() => {
       this.runningRefresh = null;
     });
@@ -75,6 +77,7 @@ export class Session {
     // Stored before use: the first use of the new refresh token invalidates the old one.
     await writeTokens(secureStorage, tokens);
     this.tokens = tokens;
+    this.tokenVersion += 1;
   }
 
   private async expire(): Promise<never> {

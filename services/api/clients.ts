@@ -8,7 +8,7 @@ const DEFAULT_TIMEOUT_MS = 10_000;
 interface AuthenticatedRequest extends InternalAxiosRequestConfig {
   /** The session that the request was first sent in. A retry never moves to another one. */
   session?: Session;
-  accessToken?: string;
+  tokenVersion?: number;
   isRetry?: boolean;
 }
 
@@ -38,8 +38,8 @@ export function createAuthenticatedClient(baseURL: string, getSession: () => Ses
     const session = request.session ?? getSession();
     if (!session) throw createSignedOutError();
     request.session = session;
-    request.accessToken = await session.getAccessToken();
-    request.headers.setAuthorization(`Bearer ${request.accessToken}`);
+    request.tokenVersion = session.tokenVersion;
+    request.headers.setAuthorization(`Bearer ${await session.getAccessToken()}`);
     return request;
   });
 
@@ -55,7 +55,7 @@ export function createAuthenticatedClient(baseURL: string, getSession: () => Ses
       request?.session?.assertActive();
       if (error.response?.status !== 401 || !request?.session || request.isRetry) throw error;
 
-      await request.session.refreshAccessToken(request.accessToken);
+      await request.session.refreshAccessToken(request.tokenVersion);
       request.isRetry = true;
       return client.request(request);
     },
