@@ -40,14 +40,17 @@ export function useExploreContent(focusedSighting: Sighting | null) {
   const context = useFindContext(area?.centre ?? null);
   const focusContext = useFindContext(devicePosition ?? chosenPlace);
 
-  const refreshContent = useCallback(() => {
-    void refreshPosition();
+  const updatePosition = useCallback(() => void refreshPosition(), [refreshPosition]);
+  useFocusEffect(updatePosition);
+  useOnForeground(updatePosition);
+
+  const reloadStaleFeed = useCallback(() => {
     const { snapshot, status, loadFeed } = feedStore.getState();
     const ageMs = adapters.system.getCurrentTime().getTime() - (snapshot?.fetchedAt ?? 0);
     if (area && status !== 'loading' && ageMs > MAX_FEED_AGE_MS) void loadFeed(area);
-  }, [adapters, area, feedStore, refreshPosition]);
-  useFocusEffect(refreshContent);
-  useOnForeground(refreshContent);
+  }, [adapters, area, feedStore]);
+  useFocusEffect(reloadStaleFeed);
+  useOnForeground(reloadStaleFeed);
 
   const sightings = feed.snapshot?.sightings;
   const areaFinds = useMemo(

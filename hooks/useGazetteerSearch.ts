@@ -13,6 +13,15 @@ const MAX_RESULT_COUNT = 20;
 
 export type GazetteerPlace = Schemas['Place'];
 
+/** A town and a site can share their name and municipality, and would be two identical rows. */
+function omitDuplicates(places: GazetteerPlace[]): GazetteerPlace[] {
+  return places.filter(
+    (place, index) =>
+      index ===
+      places.findIndex(({ name, municipality }) => name === place.name && municipality === place.municipality),
+  );
+}
+
 /**
  * Searches the server's gazetteer. The bundled places are returned until it answers, and when it cannot be reached.
  * Returns null when `query` is blank.
@@ -39,6 +48,9 @@ export function useGazetteerSearch(query: string): GazetteerPlace[] | null {
   }, [client, isOnline, query]);
 
   if (bundledMatches === null) return null;
-  if (response?.query === query && response.places.length > 0) return response.places;
-  return bundledMatches.slice(0, MAX_RESULT_COUNT).map((match) => match.place);
+  const hasServerResults = response?.query === query && response.places.length > 0;
+  const places = hasServerResults
+    ? response.places
+    : bundledMatches.slice(0, MAX_RESULT_COUNT).map((match) => match.place);
+  return omitDuplicates(places);
 }

@@ -7,7 +7,6 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Button } from '@/components/common/Button';
-import { SearchField } from '@/components/common/SearchField';
 import { useAndroidBack } from '@/hooks/useAndroidBack';
 import { useExploreArea } from '@/hooks/useExploreArea';
 import { useExploreCamera } from '@/hooks/useExploreCamera';
@@ -21,12 +20,15 @@ import { createPositionPlace } from '@/lib/places/placeNames';
 import { getAllSites, getAllTowns } from '@/services/catalog';
 import { FLOATING_SHADOW, SPACING } from '@/theme';
 
-import { ExploreFilters } from './ExploreFilters';
+import { ExploreControls } from './ExploreControls';
 import { ExploreMap } from './ExploreMap';
 import { ExploreSheet } from './ExploreSheet';
 import type { SheetPosition } from './FindSheet';
 import { MapActions } from './MapActions';
 import { PlaceResults } from './PlaceResults';
+
+/** The map fades out over this distance below the search, so that the status bar and the chips stay legible. */
+const FADE_HEIGHT = 64;
 
 interface ExploreScreenProps {
   /** The sighting that an alert opened. It must keep its identity between renders. */
@@ -113,12 +115,11 @@ function LoadedExploreScreen({ focusedSighting, onClearFocus }: ExploreScreenPro
           }}
         />
         <LinearGradient
-          colors={[`${colors.background}D9`, `${colors.background}00`]}
-          style={[styles.fade, { height: insets.top + 70 }]}
+          colors={[`${colors.background}F2`, `${colors.background}00`]}
+          style={[styles.fade, { height: layout.searchBottom + FADE_HEIGHT }]}
         />
         <View style={[styles.controls, { paddingTop: insets.top + SPACING.gutter }]}>
-          <SearchField label={t('common.places.search')} value={query} onChangeText={setQuery} style={styles.search} />
-          {homeArea && !isSearching && <ExploreFilters />}
+          <ExploreControls query={query} hasFilters={homeArea !== null && !isSearching} onQueryChange={setQuery} />
           {isOutsideArea && !hasOverlay && (
             <Button
               label={t('explore.searchHere')}
@@ -159,7 +160,6 @@ const styles = StyleSheet.create({
   screen: { flex: 1, overflow: 'hidden' },
   fade: { position: 'absolute', top: 0, left: 0, right: 0, pointerEvents: 'none' },
   controls: { zIndex: 1, gap: 3, pointerEvents: 'box-none' },
-  search: { marginHorizontal: SPACING.gutter, boxShadow: FLOATING_SHADOW },
   searchHere: { alignSelf: 'center', marginTop: 4, boxShadow: FLOATING_SHADOW },
   bottom: { position: 'absolute', left: 0, right: 0, bottom: 0, pointerEvents: 'box-none' },
   hidden: { display: 'none' },

@@ -1,6 +1,6 @@
 import { useRouter } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import type { StyleProp, ViewStyle } from 'react-native';
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { RarityBadge } from '@/components/species/RarityBadge';
 import { SpeciesRow } from '@/components/species/SpeciesRow';
@@ -20,10 +20,10 @@ export function FindRow({ find, style }: { find: Find; style?: StyleProp<ViewSty
     <SpeciesRow
       speciesId={speciesId}
       badges={
-        <>
+        <View style={styles.badges}>
           <RarityBadge rarityClass={rarityClass} />
           <TickBadge kind={tickKind} />
-        </>
+        </View>
       }
       subtitle={joinDetails(
         count !== null && t('observations.birdCount', { count }),
@@ -36,3 +36,7 @@ export function FindRow({ find, style }: { find: Find; style?: StyleProp<ViewSty
     />
   );
 }
+
+const styles = StyleSheet.create({
+  badges: { maxWidth: '100%', flexDirection: 'row', flexWrap: 'wrap', gap: 4 },
+});

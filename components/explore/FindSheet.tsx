@@ -72,6 +72,7 @@ export function FindSheet({
       <GestureDetector gesture={dragGesture}>
         <View
           collapsable={false}
+          testID="find-sheet-header"
           style={styles.header}
           onLayout={({ nativeEvent }) => setHeaderHeight(nativeEvent.layout.height)}
         >

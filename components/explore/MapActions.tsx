@@ -1,14 +1,12 @@
-import { useRouter } from 'expo-router';
 import Locate from 'lucide-react-native/icons/locate';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
-import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
-import { Button } from '@/components/common/Button';
 import { IconButton } from '@/components/common/IconButton';
 import { Sheet } from '@/components/common/Sheet';
+import { QuickLogButton } from '@/components/quickLog/QuickLogButton';
 import { useExploreArea } from '@/hooks/useExploreArea';
 import { useColors } from '@/hooks/useTheme';
 import { FLOATING_SHADOW, RADII, SPACING } from '@/theme';
@@ -20,7 +18,6 @@ const BUTTON_SIZE = 46;
 /** The buttons above the sheet. They keep to the right, clear of the map provider's logo. */
 export function MapActions({ onLocated }: { onLocated(): void }) {
   const { t } = useTranslation();
-  const router = useRouter();
   const colors = useColors();
   const { area, preferences, locationStatus, isLocating, followDevice } = useExploreArea();
   const [isRequestVisible, setIsRequestVisible] = useState(false);
@@ -55,13 +52,7 @@ export function MapActions({ onLocated }: { onLocated(): void }) {
           onPress={handleLocatePress}
         />
       )}
-      <Button
-        label={t('common.quickLog')}
-        icon={Plus}
-        isCompact
-        style={[styles.floating, styles.quickLog]}
-        onPress={() => router.navigate('/quick-log')}
-      />
+      <QuickLogButton style={[styles.floating, styles.quickLog]} />
       <Sheet title={t('explore.location.show')} isVisible={isRequestVisible} onClose={() => setIsRequestVisible(false)}>
         <LocationRequest onRequest={() => void locateDevice()} />
       </Sheet>

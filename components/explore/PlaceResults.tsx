@@ -32,7 +32,7 @@ export function PlaceResults({ query, onSelect, style }: PlaceResultsProps) {
           <Card isFlush>
             {places.map((place) => (
               <Row
-                key={`${place.name}/${place.lat}/${place.lng}`}
+                key={`${place.name}/${place.municipality}`}
                 title={place.name}
                 subtitle={place.municipality}
                 leading={<IconTile icon={MapPin} size={38} />}

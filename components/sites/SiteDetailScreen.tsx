@@ -3,7 +3,6 @@ import Binoculars from 'lucide-react-native/icons/binoculars';
 import ListPlus from 'lucide-react-native/icons/list-plus';
 import Navigation from 'lucide-react-native/icons/navigation';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
-import Plus from 'lucide-react-native/icons/plus';
 import { type ReactElement, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -22,6 +21,7 @@ import { Text } from '@/components/common/Text';
 import { FeedBanner } from '@/components/explore/FeedBanner';
 import { FindRow } from '@/components/explore/FindRow';
 import { ObservationRow } from '@/components/observations/ObservationRow';
+import { QuickLogButton } from '@/components/quickLog/QuickLogButton';
 import { useLanguage } from '@/hooks/useFormatters';
 import { useOpenDirections } from '@/hooks/useOpenDirections';
 import { useObservations } from '@/hooks/useRecords';
@@ -29,7 +29,7 @@ import { useSingleFlight } from '@/hooks/useSingleFlight';
 import { SITE_FINDS_RADIUS_KM, useSiteFinds } from '@/hooks/useSiteFinds';
 import { useUpdatedLabel } from '@/hooks/useUpdatedLabel';
 import type { Site } from '@/lib/catalog/types';
-import { isObservedAtSite, SITE_RADIUS_KM } from '@/lib/explore/siteObservations';
+import { isAtSite, SITE_RADIUS_KM } from '@/lib/lists/listTicks';
 import { getLifeList, sortNewestFirst } from '@/lib/observations/ticks';
 import { SPACING } from '@/theme';
 
@@ -70,9 +70,8 @@ function SiteActions({ site }: { site: Site }) {
   const openDirections = useOpenDirections();
   return (
     <View style={styles.actions}>
-      <Button
-        label={t('common.quickLog')}
-        icon={Plus}
+      <QuickLogButton
+        isCompact={false}
         variant="secondary"
         style={styles.action}
         onPress={() => router.navigate({ pathname: '/quick-log', params: { siteId: site.id } })}
@@ -96,7 +95,7 @@ export function SiteDetailScreen({ site }: { site: Site }) {
   const [areAllFindsShown, setAreAllFindsShown] = useState(false);
   const allObservations = useObservations();
   const observations = useMemo(
-    () => sortNewestFirst(allObservations.filter((observation) => isObservedAtSite(observation, site))),
+    () => sortNewestFirst(allObservations.filter((observation) => isAtSite(observation, site.id, site))),
     [allObservations, site],
   );
   const shownFinds = areAllFindsShown ? finds : finds.slice(0, PREVIEW_FIND_COUNT);

@@ -1,7 +1,6 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import MapPin from 'lucide-react-native/icons/map-pin';
 import Route from 'lucide-react-native/icons/route';
-import { useMemo } from 'react';
+import { useEffect, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -23,7 +22,10 @@ import { FLOATING_SHADOW, RADII, SPACING } from '@/theme';
 function useDistanceLabel(site: Site): string | null {
   const { t } = useTranslation();
   const { formatDistance } = useFormatters();
-  const { devicePosition, chosenPlace } = useExploreArea().preferences;
+  const { preferences, refreshPosition } = useExploreArea();
+  useEffect(() => void refreshPosition(), [refreshPosition]);
+
+  const { devicePosition, chosenPlace } = preferences;
   const origin = devicePosition ?? chosenPlace;
   if (!origin) return null;
   const distance = formatDistance(getDistanceKm(origin, site));
@@ -44,12 +46,16 @@ export function SiteHeader({ site }: { site: Site }) {
         </View>
         <IconButton icon={ChevronLeft} label={t('common.back')} style={styles.back} onPress={goBack} />
       </View>
-      <Text role="heading" variant="title" isCentered style={styles.name}>
-        {site.name}
-      </Text>
+      <View style={styles.name}>
+        <Text role="heading" variant="title" isCentered>
+          {site.name}
+        </Text>
+        <Text color="textSecondary" isCentered>
+          {site.municipality}
+        </Text>
+      </View>
       <ChipGroup isCentered>
         <FactChip icon={SITE_ICONS[site.type]} label={t(`common.placeTypes.${site.type}`)} />
-        <FactChip icon={MapPin} label={site.municipality} />
         {distanceLabel !== null && <FactChip icon={Route} label={distanceLabel} />}
       </ChipGroup>
     </View>

@@ -1,7 +1,7 @@
 import { memo, useId } from 'react';
 import Svg, { Circle, ClipPath, Defs, G, Path, RadialGradient, Stop, Text } from 'react-native-svg';
 
-import type { Coordinates, Town } from '@/lib/catalog/types';
+import type { Coordinates } from '@/lib/catalog/types';
 import { getCameraOffset, getPointsPerKm, type MapCamera, type Point, type Size } from '@/lib/explore/camera';
 import { getAllSites, getAllTowns } from '@/services/catalog';
 import type { MapPalette } from '@/services/device/map/palette';
@@ -10,9 +10,13 @@ import { FONTS } from '@/theme';
 import { createLayerPath } from './shapes';
 
 const MIN_TINT_ZOOM = 6.5;
-const RESERVE_TINT_RADIUS_KM = 2;
+const SITE_TINT_RADIUS_KM = 2;
+const MIN_SITE_LABEL_ZOOM = 9.5;
 const CITY_POPULATION = 60_000;
 const LABEL_SPACING = { x: 96, y: 46 };
+
+/** A town, or a site, which has no population. */
+type LabelledPlace = { name: string; municipality: string; population?: number };
 
 type Positioned<Item> = Point & { item: Item };
 
@@ -29,21 +33,23 @@ function listVisible<Item extends Coordinates>(
     .filter(({ x, y }) => x > 0 && x < width && y > 0 && y < height);
 }
 
-/** `towns` are sorted by population, so a larger town's label displaces a smaller one's. */
-function selectLabels(towns: Positioned<Town>[]): Positioned<Town>[] {
-  const labels: Positioned<Town>[] = [];
-  for (const town of towns) {
+/** The label of an earlier place displaces that of a later one. */
+function selectLabels(places: Positioned<LabelledPlace>[]): Positioned<LabelledPlace>[] {
+  const labels: Positioned<LabelledPlace>[] = [];
+  for (const place of places) {
     const hasOverlap = labels.some(
-      ({ x, y }) => Math.abs(x - town.x) < LABEL_SPACING.x && Math.abs(y - town.y) < LABEL_SPACING.y,
+      ({ x, y }) => Math.abs(x - place.x) < LABEL_SPACING.x && Math.abs(y - place.y) < LABEL_SPACING.y,
     );
-    if (!hasOverlap) labels.push(town);
+    if (!hasOverlap) labels.push(place);
   }
   return labels;
 }
 
-function TownLabel({ town: { item, x, y }, palette }: { town: Positioned<Town>; palette: MapPalette }) {
-  const fontSize = item.population >= CITY_POPULATION ? 12.5 : 10.5;
-  const textProps = { x, y: y + 14, fontSize, fontFamily: FONTS.semibold, textAnchor: 'middle' } as const;
+function PlaceLabel({ place: { item, x, y }, palette }: { place: Positioned<LabelledPlace>; palette: MapPalette }) {
+  const fontSize = (item.population ?? 0) >= CITY_POPULATION ? 12.5 : 10.5;
+  // The label of a site leaves room for its marker.
+  const offsetY = item.population === undefined ? 26 : 14;
+  const textProps = { x, y: y + offsetY, fontSize, fontFamily: FONTS.semibold, textAnchor: 'middle' } as const;
   return (
     <>
       <Circle cx={x} cy={y} r={2} fill={palette.label} opacity={0.7} />
@@ -62,11 +68,13 @@ interface BaseLayerProps extends Size {
   palette: MapPalette;
 }
 
-/** Coastline, lakes and town names. The tints around towns and reserves are schematic, not their real extent. */
+/** Coastline, lakes and town names. The tints around towns and sites are schematic, not their real extent. */
 export const BaseLayer = memo(function BaseLayer({ camera, palette, ...size }: BaseLayerProps) {
   const id = useId();
   const landPath = createLayerPath('land', camera, size);
   const towns = listVisible(getAllTowns(), camera, size);
+  const sites = listVisible(getAllSites(), camera, size);
+  const labelledSites = camera.zoom >= MIN_SITE_LABEL_ZOOM ? sites.filter(({ item }) => item.isFeatured) : [];
   const pointsPerKm = getPointsPerKm(camera);
   const shoreProps = { fillRule: 'evenodd', stroke: palette.shore, strokeWidth: 0.7 } as const;
 
@@ -96,14 +104,14 @@ export const BaseLayer = memo(function BaseLayer({ camera, palette, ...size }: B
               fill={`url(#${id}urban)`}
             />
           ))}
-          {listVisible(getAllSites(), camera, size).map(({ item, x, y }) => (
-            <Circle key={item.id} cx={x} cy={y} r={RESERVE_TINT_RADIUS_KM * pointsPerKm} fill={`url(#${id}park)`} />
+          {sites.map(({ item, x, y }) => (
+            <Circle key={item.id} cx={x} cy={y} r={SITE_TINT_RADIUS_KM * pointsPerKm} fill={`url(#${id}park)`} />
           ))}
         </G>
       )}
       <Path d={createLayerPath('lakes', camera, size)} fill={palette.water} {...shoreProps} />
-      {selectLabels(towns).map((town) => (
-        <TownLabel key={`${town.item.name}/${town.item.municipality}`} town={town} palette={palette} />
+      {selectLabels([...towns, ...labelledSites]).map((place) => (
+        <PlaceLabel key={`${place.item.name}/${place.item.municipality}`} place={place} palette={palette} />
       ))}
     </Svg>
   );

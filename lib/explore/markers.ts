@@ -69,7 +69,8 @@ function createSymbolMarkers(
 function isCoveredByPicture(sitePosition: Coordinates, sightingPosition: Coordinates, zoom: number): boolean {
   const { x, y } = getCameraOffset(createCamera(sightingPosition, zoom), sitePosition);
   const pictureOffsetY = PICTURE_CIRCLE.y - MARKER_ANCHOR.y;
-  return Math.hypot(x, y - pictureOffsetY) < PICTURE_CIRCLE.radius + SITE_SQUARE_SIZE * 0.75;
+  // A site at or below the anchor shows most of its square.
+  return y < -1 && Math.hypot(x, y - pictureOffsetY) < PICTURE_CIRCLE.radius + SITE_SQUARE_SIZE * 0.75;
 }
 
 /**

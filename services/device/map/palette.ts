@@ -5,26 +5,26 @@ function createPalette(
   colors: Record<'land' | 'urban' | 'park' | 'road' | 'water' | 'shore', string>,
 ) {
   const { textSecondary, primary } = COLORS[scheme];
-  return { ...colors, label: textSecondary, circleStroke: primary, circleFill: `${primary}0F` };
+  return { ...colors, label: textSecondary, circleStroke: primary, circleFill: `${primary}0A` };
 }
 
 /** Muted colours, against which the markers stand out. */
 export const MAP_PALETTES = {
   light: createPalette('light', {
-    land: '#F1F1E7',
-    urban: '#E6DED3',
+    land: '#F5F4EA',
+    urban: '#EDE0CE',
     park: '#C9E2BC',
     road: '#FFFFFF',
     water: '#B5D5F2',
     shore: '#9CC2E8',
   }),
   dark: createPalette('dark', {
-    land: '#222A33',
-    urban: '#363D48',
-    park: '#224031',
-    road: '#39434F',
-    water: '#10294A',
-    shore: '#28496F',
+    land: '#2C3540',
+    urban: '#39404B',
+    park: '#2A4C3B',
+    road: '#4A5563',
+    water: '#0F2440',
+    shore: '#38567C',
   }),
 };
 
