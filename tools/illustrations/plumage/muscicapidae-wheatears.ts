@@ -1,0 +1,143 @@
+import { wheatear } from '../bodyPlans/wheatear';
+import type { FeatherStyle, Figure } from '../core/types';
+import {
+  BLACK,
+  createBodyPatch,
+  createBroadSupercilium,
+  createFacePatch,
+  createHeadPatch,
+  createHeadSpot,
+  createPlainWing,
+  createThinBill,
+  WHITE,
+} from '../passerineParts';
+
+/** The central feathers and the terminal band of `bandLength` form the black T. */
+const createWheatearTail = (bandLength: number): FeatherStyle => ({
+  color: BLACK,
+  base: WHITE,
+  baseLength: 0.4,
+  outer: { color: WHITE, tip: BLACK, tipLength: bandLength },
+  outerCount: 5,
+});
+const wheatearBase = {
+  plan: wheatear,
+  bill: createThinBill(0.66, 0.21),
+  legs: { color: '#232122' },
+  wing: { all: '#252325' },
+  tail: createWheatearTail(0.3),
+} satisfies Partial<Figure>;
+const slimProportions = { legLength: 0.88, plumpness: 0.9, tailLength: 1.12 };
+const whiteRump = createBodyPatch('4.5,-0.2! 4.6,0.4 4.9,1.1! 7,1.1! 7,-0.2!', WHITE);
+const blackMask = createHeadPatch('-1.2,-0.08! -0.4,-0.27 0.3,-0.16 0.66,0.16 0.36,0.42 -0.3,0.16 -1.15,0.12!', BLACK);
+const throatToWingPatch = createBodyPatch('0.9,0.45! 1.7,0.42 2.6,0.36! 2.6,0.6! 1.8,0.64 1.3,0.9!', BLACK);
+
+export const figures: Figure[] = [
+  {
+    ...wheatearBase,
+    speciesId: 'oenanthe-oenanthe',
+    plumage: 'male',
+    upperparts: '#98a1ab',
+    underparts: '#f6f0e2',
+    regions: {
+      breast: '#f0d7ac',
+      foreneck: '#f0d2a2',
+      throat: { color: '#f2dab0', edge: 'soft' },
+      submoustachial: WHITE,
+    },
+    marks: [whiteRump, createBroadSupercilium(WHITE, 0.2), blackMask],
+  },
+  {
+    ...wheatearBase,
+    speciesId: 'oenanthe-oenanthe',
+    plumage: 'female',
+    upperparts: '#9a8c78',
+    underparts: '#f1e6d0',
+    regions: {
+      breast: '#e8cba0',
+      foreneck: '#ead2ac',
+      earCoverts: { color: '#84694b', edge: 'soft' },
+      supercilium: '#f3e9d4',
+      lores: '#54453a',
+    },
+    wing: createPlainWing('#40362e', '#97815f'),
+    marks: [whiteRump],
+  },
+  {
+    ...wheatearBase,
+    speciesId: 'oenanthe-isabellina',
+    plumage: 'adult',
+    setting: 'shore',
+    proportions: { legLength: 1.1, tailLength: 0.92, wingProjection: 0.24 },
+    bill: createThinBill(0.74, 0.24),
+    upperparts: '#bda887',
+    underparts: '#f2e9d6',
+    regions: {
+      breast: '#e8d5b2',
+      earCoverts: { color: '#c8ab80', edge: 'soft' },
+      supercilium: '#f7f0e0',
+      lores: '#3a312a',
+    },
+    wing: { ...createPlainWing('#7d6b54', '#d3bf9c', '#b29c7a'), alula: BLACK },
+    tail: createWheatearTail(0.44),
+    marks: [whiteRump],
+  },
+  {
+    ...wheatearBase,
+    speciesId: 'oenanthe-deserti',
+    plumage: 'male',
+    setting: 'shore',
+    proportions: { legLength: 0.95, tailLength: 1.08 },
+    upperparts: '#d2b484',
+    underparts: '#f5eddc',
+    regions: { breast: '#ecd6ae', supercilium: WHITE },
+    wing: { all: '#252325', tertials: { color: '#252325', edge: '#e0d0b0', edgeWidth: 3 } },
+    tail: BLACK,
+    marks: [whiteRump, throatToWingPatch, createFacePatch(BLACK)],
+  },
+  {
+    ...wheatearBase,
+    speciesId: 'oenanthe-hispanica',
+    plumage: 'male',
+    proportions: slimProportions,
+    upperparts: '#dfad68',
+    underparts: '#f6ecd8',
+    regions: {
+      breast: '#ecc68c',
+      throat: { color: WHITE, edge: 'soft' },
+      supercilium: { color: '#f7ecd4', edge: 'soft' },
+    },
+    tail: createWheatearTail(0.16),
+    marks: [whiteRump, blackMask],
+  },
+  {
+    ...wheatearBase,
+    speciesId: 'oenanthe-melanoleuca',
+    plumage: 'male',
+    proportions: slimProportions,
+    upperparts: '#efe6d4',
+    underparts: WHITE,
+    regions: { breast: '#f3e6cc', crown: { color: '#dcd7cd', edge: 'soft' } },
+    tail: createWheatearTail(0.16),
+    marks: [whiteRump, createFacePatch(BLACK), createHeadSpot([-0.96, -0.2, 0.2, 0.16], BLACK)],
+  },
+  {
+    ...wheatearBase,
+    speciesId: 'oenanthe-pleschanka',
+    plumage: 'male',
+    proportions: slimProportions,
+    upperparts: '#e9e7e2',
+    underparts: WHITE,
+    regions: {
+      mantle: { color: BLACK, edge: 'feathered' },
+      breast: '#f1e7d2',
+      crown: { color: '#d8d6d2', edge: 'soft' },
+    },
+    tail: createWheatearTail(0.18),
+    marks: [
+      whiteRump,
+      { ...throatToWingPatch, polygon: '0.9,0.5 1.6,0.3 2.6,0.2 2.6,0.6 2.1,0.7 1.95,1.1! 1,1.1!' },
+      createFacePatch(BLACK),
+    ],
+  },
+];

@@ -1,0 +1,52 @@
+import { smallFinch } from '../bodyPlans/smallFinch';
+import type { Color, Figure, Mark } from '../core/types';
+import { BLACK, createBodyPatch, createConicalBill, WHITE } from '../passerineParts';
+
+const createTailPlume = (stroke: string, width: number[], color: Color): Mark => ({
+  frame: 'plan',
+  layer: 'behind',
+  stroke,
+  width,
+  color,
+});
+
+export const figures: Figure[] = [
+  {
+    speciesId: 'vidua-macroura',
+    plumage: 'male',
+    plan: smallFinch,
+    proportions: { tailLength: 0.8, tailShape: 'square' },
+    bill: createConicalBill(0.42, 0.44, '#e0342a'),
+    legs: { color: '#3a3638' },
+    upperparts: BLACK,
+    underparts: WHITE,
+    regions: { rump: '#e4e2dc', hood: WHITE, cap: BLACK, chin: BLACK },
+    wing: { all: '#202024', lesserCoverts: WHITE, medianCoverts: WHITE },
+    tail: { color: BLACK, outer: WHITE },
+    marks: [
+      createBodyPatch('1.9,0.3! 2.4,0.3! 2.4,0.6 2.25,0.76! 2,0.55', BLACK),
+      createTailPlume('650,480 850,590 1100,650 1380,640', [20, 22, 18, 12, 2], '#26262b'),
+      createTailPlume('650,486 840,620 1080,720 1340,760', [20, 24, 20, 12, 2], BLACK),
+      createTailPlume('650,490 820,630 1020,760 1230,850', [20, 20, 16, 10, 2], '#2c2c31'),
+    ],
+  },
+  {
+    speciesId: 'vidua-obtusa',
+    plumage: 'male',
+    plan: smallFinch,
+    proportions: { tailLength: 0.8, tailShape: 'square' },
+    bill: createConicalBill(0.46, 0.46, BLACK),
+    legs: { color: '#433a38' },
+    upperparts: BLACK,
+    underparts: '#eed9a2',
+    regions: { breast: '#9c4420', undertailCoverts: BLACK, hindneck: '#cf7a2c' },
+    wing: { all: '#222125' },
+    tail: BLACK,
+    marks: [
+      createBodyPatch('1.1,-0.1! 1.1,0.7! 2.1,0.7! 2.1,-0.1!', '#cf7a2c', 'soft'),
+      createBodyPatch('-1,-1! 1.1,-1! 1.15,0.45 1.6,0.7 2,1.1! -1,2!', BLACK),
+      createTailPlume('630,480 820,570 1030,660 1230,810', [30, 90, 112, 108, 90, 10], '#2a2a30'),
+      createTailPlume('640,486 800,590 980,720 1150,880', [30, 96, 112, 104, 84, 10], BLACK),
+    ],
+  },
+];
