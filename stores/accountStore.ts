@@ -47,11 +47,10 @@ interface AccountState {
   requestCode(email: string, language: Language): Promise<void>;
   /** Verifies `code` and moves the guest's records to the account. */
   signIn(email: string, code: string): Promise<void>;
-  /**
-   * Syncs and removes the account's data. It refuses while changes would be lost, unless `discardsUnsynced`, and when
-   * `signal` is aborted during the sync.
-   */
-  signOut(options: { discardsUnsynced: boolean; signal?: AbortSignal }): Promise<SignOutResult>;
+  /** Uploads what it can, and resolves to the number of changes that a sign-out would still lose. */
+  syncBeforeSignOut(): Promise<number>;
+  /** Syncs and removes the account's data. It refuses while changes would be lost, unless `discardsUnsynced`. */
+  signOut(options: { discardsUnsynced: boolean }): Promise<SignOutResult>;
   deleteAccount(): Promise<void>;
   acknowledgeForcedSignOut(): Promise<void>;
   /** Tells the server about sign-outs that it has not heard of. Never fails. */
@@ -137,18 +136,23 @@ export const createAccountStore: StoreFactory<AccountState> = ({ database, adapt
         });
       },
 
-      async signOut({ discardsUnsynced, signal }) {
+      async syncBeforeSignOut() {
+        const session = getSession();
+        if (!session || (await countUnsyncedRecords(database, session.userId)) === 0) return 0;
+        await resolve(createSyncStore).getState().syncNow();
+        return countUnsyncedRecords(database, session.userId);
+      },
+
+      async signOut({ discardsUnsynced }) {
         const session = getSession();
         if (!session) return { isSignedOut: true };
-        if (!discardsUnsynced && (await countUnsyncedRecords(database, session.userId)) > 0) {
-          await resolve(createSyncStore).getState().syncNow();
-        }
+        if (!discardsUnsynced) await get().syncBeforeSignOut();
 
         let unsyncedCount = 0;
         const isSwitched = await switchAccount(async (transaction) => {
           if (getSession() !== session) return null;
           unsyncedCount = await countUnsyncedRecords(transaction, session.userId);
-          if ((unsyncedCount > 0 && !discardsUnsynced) || signal?.aborted) return null;
+          if (unsyncedCount > 0 && !discardsUnsynced) return null;
           await removeAccountData(transaction, session.userId);
           return GUEST_STATUS;
         });

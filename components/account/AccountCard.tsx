@@ -52,6 +52,7 @@ function SignedInCard({ email }: { email: string }) {
     <Card isFlush>
       <Row
         title={email}
+        titleVariant="bodyStrong"
         subtitle={joinDetails(title, waitingText)}
         leading={<IconTile {...SYNC_PHASE_STYLES[phase]} size={52} />}
         hasChevron

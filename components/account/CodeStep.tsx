@@ -50,7 +50,11 @@ export function CodeStep({ form, email }: { form: SignInForm; email: string }) {
       <View>
         <Button
           variant="plain"
-          label={resendSeconds > 0 ? t('account.code.resendIn', { seconds: resendSeconds }) : t('account.code.resend')}
+          label={
+            resendSeconds > 0 && form.canSend
+              ? t('account.code.resendIn', { seconds: resendSeconds })
+              : t('account.code.resend')
+          }
           isBusy={form.activity === 'sending'}
           disabled={resendSeconds > 0 || !form.canSend}
           onPress={form.sendCode}

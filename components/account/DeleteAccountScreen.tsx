@@ -16,7 +16,7 @@ import { IconTile } from '@/components/common/IconTile';
 import { Row } from '@/components/common/Row';
 import { Screen } from '@/components/common/Screen';
 import { useAccount, useAccountEmail, useGetAccountErrorMessage } from '@/hooks/useAccount';
-import { useCustomLists, useObservations } from '@/hooks/useRecords';
+import { useObservations } from '@/hooks/useRecords';
 import { useSingleFlight } from '@/hooks/useSingleFlight';
 import { useShowToast } from '@/hooks/useToast';
 
@@ -25,14 +25,13 @@ import { SignedOutScreen } from './SignedOutScreen';
 function DeletedDataCard({ email }: { email: string }) {
   const { t } = useTranslation();
   const observationCount = useObservations().length;
-  const listCount = useCustomLists().length;
   const items = [
     {
       icon: Bird,
       title: t('common.observationCount', { count: observationCount }),
       subtitle: t('account.deletion.observations'),
     },
-    { icon: ListChecks, title: t('account.deletion.listCount', { count: listCount }) },
+    { icon: ListChecks, title: t('account.deletion.lists') },
     { icon: Bell, title: t('account.deletion.alerts') },
     { icon: Mail, title: t('account.deletion.email'), subtitle: email },
   ];
@@ -85,7 +84,11 @@ export function DeleteAccountScreen() {
       }
     >
       <DeletedDataCard email={email} />
-      <Banner icon={Download} message={t('account.deletion.exportHint')} />
+      <Banner
+        icon={Download}
+        message={t('account.deletion.exportHint')}
+        action={{ label: t('account.deletion.export'), onPress: () => router.navigate('/export') }}
+      />
       <ConfirmDialog
         isDestructive
         isVisible={isDialogVisible}

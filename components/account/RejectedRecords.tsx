@@ -8,8 +8,10 @@ import { Row } from '@/components/common/Row';
 import { SectionTitle } from '@/components/common/SectionTitle';
 import { Text } from '@/components/common/Text';
 import { SpeciesRow } from '@/components/species/SpeciesRow';
+import { useFormatters } from '@/hooks/useFormatters';
 import { useCustomLists, useObservations } from '@/hooks/useRecords';
 import { useSyncStatus } from '@/hooks/useSyncStatus';
+import { joinDetails } from '@/lib/formatting';
 import type { RejectedRecord } from '@/services/sync/pendingChanges';
 import { SPACING } from '@/theme';
 
@@ -18,6 +20,7 @@ const MAX_ROW_COUNT = 20;
 function RejectedRecordRow({ kind, id, code }: RejectedRecord) {
   const { t } = useTranslation();
   const router = useRouter();
+  const { formatRelativeDate } = useFormatters();
   const observations = useObservations();
   const lists = useCustomLists();
   // A newer server can send a code that this release has no text for.
@@ -40,10 +43,15 @@ function RejectedRecordRow({ kind, id, code }: RejectedRecord) {
   }
   const observation = observations.find((candidate) => candidate.id === id);
   if (!observation) return null;
+  const details = joinDetails(
+    observation.placeName,
+    code !== 'invalid_date' && formatRelativeDate(observation.observedOn),
+  );
   return (
     <SpeciesRow
       speciesId={observation.speciesId}
       {...rowProps}
+      subtitle={`${details}\n${reason}`}
       onPress={() => router.navigate(`/observations/${id}`)}
     />
   );

@@ -21,12 +21,12 @@ export function SignInScreen() {
   const form = useSignInForm();
   const { sentEmail, activity } = form;
 
-  const finishSignIn = useEffectEvent((email: string) => {
-    showToast({ message: t('account.signIn.done', { email }) });
+  const finishSignIn = useEffectEvent(() => {
+    showToast({ message: t('account.signIn.done') });
     goBack();
   });
   useEffect(() => {
-    if (accountEmail !== null) finishSignIn(accountEmail);
+    if (accountEmail !== null) finishSignIn();
   }, [accountEmail]);
   useAndroidBack(sentEmail === null ? null : form.returnToEmail);
 

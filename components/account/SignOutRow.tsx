@@ -1,34 +1,41 @@
 import { useRouter } from 'expo-router';
 import LogOut from 'lucide-react-native/icons/log-out';
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ActivityIndicator } from 'react-native';
 
 import { ConfirmDialog } from '@/components/common/ConfirmDialog';
 import { IconTile } from '@/components/common/IconTile';
 import { Row } from '@/components/common/Row';
 import { useAccount } from '@/hooks/useAccount';
 import { useSingleFlight } from '@/hooks/useSingleFlight';
+import { useColors } from '@/hooks/useTheme';
 import { useRunWrite, useShowToast } from '@/hooks/useToast';
 
-/** Asks once, and a second time when the last sync leaves changes that would be lost. */
+/** Syncs first, so that the dialog can say whether anything would be lost. */
 export function SignOutRow() {
   const { t } = useTranslation();
   const router = useRouter();
   const runWrite = useRunWrite();
   const showToast = useShowToast();
-  const { signOut } = useAccount();
+  const colors = useColors();
+  const { syncBeforeSignOut, signOut } = useAccount();
   const [isDialogVisible, setIsDialogVisible] = useState(false);
   const [unsyncedCount, setUnsyncedCount] = useState(0);
-  const abortControllerRef = useRef<AbortController>(null);
+
+  const [openDialog, isSyncing] = useSingleFlight(() =>
+    runWrite(async () => {
+      setUnsyncedCount(await syncBeforeSignOut());
+      setIsDialogVisible(true);
+    }),
+  );
 
   async function attemptSignOut() {
-    abortControllerRef.current = new AbortController();
-    const { signal } = abortControllerRef.current;
-    const result = await signOut({ discardsUnsynced: unsyncedCount > 0, signal });
+    const result = await signOut({ discardsUnsynced: unsyncedCount > 0 });
     if (result.isSignedOut) {
       showToast({ message: t('account.signOut.done') });
       router.dismissTo('/profile');
-    } else if (!signal.aborted) {
+    } else {
       setUnsyncedCount(result.unsyncedCount);
     }
   }
@@ -57,10 +64,10 @@ export function SignOutRow() {
         title={t('account.signOut.title')}
         titleVariant="bodyStrong"
         leading={<IconTile icon={LogOut} />}
-        onPress={() => {
-          setUnsyncedCount(0);
-          setIsDialogVisible(true);
-        }}
+        subtitle={isSyncing && t('account.sync.phases.syncing')}
+        trailing={isSyncing && <ActivityIndicator aria-hidden color={colors.primary} />}
+        aria-busy={isSyncing}
+        onPress={openDialog}
       />
       <ConfirmDialog
         {...dialogTexts}
@@ -68,10 +75,7 @@ export function SignOutRow() {
         isDestructive={unsyncedCount > 0}
         isBusy={isSigningOut}
         onConfirm={confirmSignOut}
-        onCancel={() => {
-          abortControllerRef.current?.abort();
-          setIsDialogVisible(false);
-        }}
+        onCancel={() => setIsDialogVisible(false)}
       />
     </>
   );

@@ -123,10 +123,6 @@ export const ACCOUNT_STATES: ScreenState[] = [
     async prepare(page, t) {
       await openAccountWithFailedSync(page, t);
       await pressButton(page, t('account.signOut.title'));
-      await page
-        .getByRole('dialog')
-        .getByRole('button', { name: t('account.signOut.title') })
-        .click();
       await expect(page.getByText(t('account.signOut.warningConfirm'))).toBeVisible();
     },
   },

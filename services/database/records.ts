@@ -100,18 +100,22 @@ export async function writeRecords<Item extends RecordMetadata>(
   { editedAt, isCreation, onProgress }: WriteOptions = {},
 ): Promise<void> {
   const columns = Object.values<string>(table.columns);
-  const values = Object.keys(table.columns).map((field) => `value ->> '${field}'`);
+  const fields = Object.keys(table.columns) as (keyof (Item | TombstoneRow))[];
+  const values = fields.map((_field, fieldIndex) => `field_values ->> ${fieldIndex + 1}`);
   const assignments = columns.filter((column) => column !== 'id').map((column) => `${column} = excluded.${column}`);
+  // MATERIALIZED parses each record once, and not once for each column.
   // Without a WHERE clause, SQLite would read ON as the start of a join condition.
   const sql = `
+    WITH record AS MATERIALIZED (SELECT jsonb(value) AS field_values FROM json_each(?3))
     INSERT INTO ${table.name} (owner_key, edited_at_ms, is_creation, ${columns.join(', ')})
-    SELECT coalesce(value ->> 'userId', ''), ?1, ?2, ${values.join(', ')} FROM json_each(?3) WHERE true
+    SELECT field_values ->> 0, ?1, ?2, ${values.join(', ')} FROM record WHERE true
     ON CONFLICT DO UPDATE SET ${assignments.join(', ')}, edited_at_ms = ?1,
       replaced_updated_at = ${LAST_FINAL_UPDATED_AT}, is_creation = 0, rejection_code = NULL`;
 
   for (let startIndex = 0; startIndex < records.length; startIndex += BATCH_ROW_COUNT) {
     const batch = records.slice(startIndex, startIndex + BATCH_ROW_COUNT);
-    await transaction.run(sql, [editedAt?.getTime() ?? null, isCreation ? 1 : 0, JSON.stringify(batch)]);
+    const rows = batch.map((record) => [getOwnerKey(record.userId), ...fields.map((field) => record[field])]);
+    await transaction.run(sql, [editedAt?.getTime() ?? null, isCreation ? 1 : 0, JSON.stringify(rows)]);
     onProgress?.(startIndex + batch.length);
   }
 }

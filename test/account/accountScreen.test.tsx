@@ -23,12 +23,6 @@ async function pressButton(name: string | RegExp) {
   fireEvent.press((await screen.findAllByRole('button', { name })).at(-1));
 }
 
-async function confirmSignOut() {
-  await pressButton('Sign out');
-  await screen.findByText('Sign out?');
-  await pressButton('Sign out');
-}
-
 it('shows how many changes wait while offline', async () => {
   const observations = [createObservation(), createObservation()];
 
@@ -76,7 +70,9 @@ it('opens the edit form of a list that was rejected with an unknown code', async
 it('signs out without a warning when everything is synced', async () => {
   const { getRecords, getPathname } = await renderSignedIn('/account');
 
-  await confirmSignOut();
+  await pressButton('Sign out');
+  await screen.findByText('Sign out?');
+  await pressButton('Sign out');
 
   await waitFor(() => expect(getPathname()).toBe('/profile'));
   expect(getRecords()).toMatchObject({ userId: null, observations: [] });
@@ -85,7 +81,7 @@ it('signs out without a warning when everything is synced', async () => {
 it('keeps the records when the user heeds the sign-out warning', async () => {
   const { getRecords } = await renderSignedIn('/account', FAILING_SYNC);
 
-  await confirmSignOut();
+  await pressButton('Sign out');
   expect(await screen.findByText('1 change is not synced')).toBeOnTheScreen();
   await pressButton('Stay signed in');
 
@@ -95,7 +91,7 @@ it('keeps the records when the user heeds the sign-out warning', async () => {
 it('signs out when the user accepts the loss', async () => {
   const { getRecords } = await renderSignedIn('/account', FAILING_SYNC);
 
-  await confirmSignOut();
+  await pressButton('Sign out');
   await pressButton('Sign out anyway');
 
   await waitFor(() => expect(getRecords().userId).toBeNull());

@@ -126,4 +126,6 @@ export async function runSimulation(apiUrl: string, seed: number): Promise<void>
   const { lists } = newDevice.records;
   assert.equal(new Set(lists.map(({ name }) => name)).size, lists.length, 'List names must be unique.');
   history.assertFinalState(readLabels(newDevice));
+
+  for (const device of [newDevice, ...users.map((user) => user.device)]) await device.releaseDatabase();
 }

@@ -31,6 +31,9 @@ export const dropResponse: Interceptor = async (request, send) => {
   return dropRequest(request, send);
 };
 
+// WebAssembly memory is not garbage-collected, and 1,000 seeds would exhaust it without reuse.
+const releasedConnections: Promise<SqlConnection>[] = [];
+
 const sendHttpRequest = getAdapter('http');
 
 /** The app without its screens: the real stores, sync engine and API clients, on real SQLite. */
@@ -41,7 +44,7 @@ export class TestDevice {
   /** A SQL statement for which this returns true fails, as on a full disk or in a crash. */
   isStatementFailing: (sql: string) => boolean = () => false;
   readonly keychain = new Map<string, string>();
-  private connection = openMemoryConnection();
+  private connection = releasedConnections.pop() ?? openMemoryConnection();
 
   /** With a `clock`, its time replaces `serverTime` in responses, which makes a test deterministic. */
   constructor(
@@ -79,6 +82,15 @@ export class TestDevice {
   reinstall(): Promise<this> {
     this.connection = openMemoryConnection();
     return this.start();
+  }
+
+  /** Empties the device's database and leaves it to the next device. */
+  async releaseDatabase(): Promise<void> {
+    await this.container.database.runTransaction(async (transaction) => {
+      const tables = await transaction.query<{ name: string }>("SELECT name FROM sqlite_schema WHERE type = 'table'");
+      for (const { name } of tables) await transaction.execute(`DELETE FROM ${name}`);
+    });
+    releasedConnections.push(this.connection);
   }
 
   async signIn(email: string): Promise<void> {
