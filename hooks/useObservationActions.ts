@@ -47,11 +47,7 @@ export function useObservationActions() {
   }
 
   function deleteObservation(observation: Observation): Promise<boolean> {
-    async function restoreObservation() {
-      // The toast can outlast a sign-out, and the record must not move to the next user.
-      if (getRecords().userId === observation.userId) await getRecords().saveObservations([observation]);
-    }
-
+    const restoreObservation = () => getRecords().saveObservations([observation]);
     return runWrite(async () => {
       await getRecords().deleteObservations([observation.id]);
       showToast({

@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 
 import {
   convertDraftToFields,
@@ -10,6 +10,7 @@ import { getSharingObstacle } from '@/lib/observations/sharing';
 import type { Observation } from '@/lib/observations/types';
 import { findSpecies } from '@/services/catalog';
 
+import { useFinishingWrite } from './useFinishingWrite';
 import { useObservationActions } from './useObservationActions';
 import { usePlaceSelection } from './usePlaceSelection';
 import { useToday } from './useToday';
@@ -43,22 +44,13 @@ export function useObservationForm(options: ObservationFormOptions, onInvalid: (
   const [values, setValues] = useState(initialValues);
   const [hasSubmitted, setHasSubmitted] = useState(false);
   const [isWaitingForFix, setIsWaitingForFix] = useState(false);
-  const [isFinished, setIsFinished] = useState(false);
-  // Stays set after a successful write, so that a second tap while the screen closes writes nothing.
-  const isWriteLocked = useRef(false);
+  const [finishWith, isFinished] = useFinishingWrite();
 
   const draft: ObservationDraft = { ...values, place: placeSelector.place };
   const { selection } = placeSelector;
   const isLocating = selection.source === 'none' && selection.status === 'locating';
   const allErrors = validateObservationDraft(draft, today, original ?? null);
   const errors = isLocating ? { ...allErrors, place: null } : allErrors;
-
-  async function finishWith(write: () => Promise<boolean>) {
-    if (isWriteLocked.current) return;
-    isWriteLocked.current = true;
-    if (await write()) setIsFinished(true);
-    else isWriteLocked.current = false;
-  }
 
   function submitForm() {
     setHasSubmitted(true);
@@ -70,7 +62,7 @@ export function useObservationForm(options: ObservationFormOptions, onInvalid: (
     const isShared =
       draft.isShared && getSharingObstacle(findSpecies(draft.speciesId), draft.observedOn, today) === null;
     const fields = convertDraftToFields({ ...draft, isShared }, draft.speciesId);
-    void finishWith(() => saveObservation({ ...fields, id: original?.id, createdAt: original?.createdAt }));
+    finishWith(() => saveObservation({ ...original, ...fields }));
   }
 
   // A tap on Save before the fix has arrived completes when it does.
@@ -93,6 +85,6 @@ export function useObservationForm(options: ObservationFormOptions, onInvalid: (
     isFinished,
     updateDraft: (changes: Partial<DraftValues>) => setValues((currentValues) => ({ ...currentValues, ...changes })),
     submitForm,
-    deleteOriginal: () => original && void finishWith(() => deleteObservation(original)),
+    deleteOriginal: () => original && finishWith(() => deleteObservation(original)),
   };
 }

@@ -26,6 +26,8 @@ export interface RowProps extends Omit<TouchableProps, 'children'> {
   hasChevron?: boolean;
   /** A second control, beside the pressable part of the row. */
   action?: ReactNode;
+  /** A second control, before the pressable part of the row. */
+  leadingAction?: ReactNode;
   /** Draws the row as a card of its own, for use in a list. */
   isCard?: boolean;
 }
@@ -42,6 +44,7 @@ export function Row({
   trailing,
   hasChevron,
   action,
+  leadingAction,
   isCard,
   style,
   ...touchableProps
@@ -75,6 +78,7 @@ export function Row({
 
   return (
     <View style={[styles.row, isCard && [styles.card, { backgroundColor }], style]}>
+      {leadingAction ? <View style={styles.leadingAction}>{leadingAction}</View> : null}
       {touchableProps.onPress ? (
         <Touchable {...touchableProps} style={contentStyle}>
           {content}
@@ -105,5 +109,6 @@ const styles = StyleSheet.create({
   texts: { flex: 1, gap: 1 },
   titleLine: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 6, rowGap: 2 },
   value: { flexShrink: 0, maxWidth: '45%', textAlign: 'right' },
+  leadingAction: { paddingLeft: SPACING.gutter },
   action: { flexDirection: 'row', alignItems: 'center', gap: SPACING.gap, paddingRight: 12 },
 });

@@ -36,6 +36,7 @@ export function SearchField({ label, style, ...inputProps }: SearchFieldProps) {
         autoCapitalize="none"
         autoCorrect={false}
         returnKeyType="search"
+        selectTextOnFocus
         onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}
         {...inputProps}

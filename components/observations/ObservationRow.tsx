@@ -1,6 +1,8 @@
 import { useRouter } from 'expo-router';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { SyncStateBadge } from '@/components/account/SyncStateBadge';
 import { Row } from '@/components/common/Row';
 import { RarityBadge } from '@/components/species/RarityBadge';
 import { SpeciesRow } from '@/components/species/SpeciesRow';
@@ -20,10 +22,11 @@ interface ObservationRowProps {
   observation: Observation;
   /** The field that the surrounding screen or section already states. */
   omit?: 'species' | 'date' | 'place';
+  action?: ReactNode;
 }
 
 /** One of the user's observations. It opens the edit form. */
-export function ObservationRow({ observation, omit }: ObservationRowProps) {
+export function ObservationRow({ observation, omit, action }: ObservationRowProps) {
   const { t } = useTranslation();
   const router = useRouter();
   const { formatRelativeDate } = useFormatters();
@@ -36,16 +39,23 @@ export function ObservationRow({ observation, omit }: ObservationRowProps) {
   );
   const rowProps = {
     subtitle: [details, createNotePreview(note)].filter(Boolean).join('\n') || undefined,
-    hasChevron: true,
+    hasChevron: !action,
+    action,
     accessibilityHint: t('observations.editTitle'),
     onPress: () => router.navigate(`/observations/${id}`),
   };
 
-  if (omit === 'species') return <Row title={dateText} titleVariant="bodyStrong" {...rowProps} />;
+  const syncBadge = <SyncStateBadge record={observation} />;
+  if (omit === 'species') return <Row title={dateText} titleVariant="bodyStrong" badges={syncBadge} {...rowProps} />;
   return (
     <SpeciesRow
       speciesId={speciesId}
-      badges={<RarityBadge rarityClass={findSpecies(speciesId)?.rarityClass} />}
+      badges={
+        <>
+          <RarityBadge rarityClass={findSpecies(speciesId)?.rarityClass} />
+          {syncBadge}
+        </>
+      }
       {...rowProps}
     />
   );

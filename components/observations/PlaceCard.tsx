@@ -64,7 +64,7 @@ export function PlaceCard({ selector, error }: { selector: PlaceSelector; error?
   }
 
   return (
-    <Card>
+    <Card style={styles.card}>
       <Text variant="secondary">{t('observations.place')}</Text>
       <ChipGroup>
         <Chip
@@ -104,10 +104,7 @@ export function PlaceCard({ selector, error }: { selector: PlaceSelector; error?
         title={t('observations.dropPoint')}
         isVisible={openSheet === 'map'}
         initialPosition={place && hasCoordinates(place) ? place : null}
-        onSelect={(position) => {
-          selector.selectMapPoint(position);
-          setOpenSheet(null);
-        }}
+        onSelect={selector.selectMapPoint}
         onClose={() => setOpenSheet(null)}
       />
       <PlacePickerSheet
@@ -121,6 +118,7 @@ export function PlaceCard({ selector, error }: { selector: PlaceSelector; error?
 }
 
 const styles = StyleSheet.create({
+  card: { gap: 11 },
   status: { flexDirection: 'row', alignItems: 'center', gap: SPACING.gap, paddingTop: 2 },
   settingsButton: { alignSelf: 'flex-start' },
 });

@@ -17,7 +17,7 @@ interface SpeciesSearchListProps {
   /** Scrolls with the default species, and is hidden during a search. */
   header?: ReactElement;
   autoFocus?: boolean;
-  renderSpecies(species: Species, clearQuery: () => void): ReactElement;
+  renderSpecies(species: Species): ReactElement;
 }
 
 /** A search field above a list of species. It fills its parent. */
@@ -45,7 +45,7 @@ export function SpeciesSearchList({
         ref={listRef}
         data={searchResults ?? defaultSpecies}
         keyExtractor={(species) => species.id}
-        renderItem={({ item }) => renderSpecies(item, () => setQuery(''))}
+        renderItem={({ item }) => renderSpecies(item)}
         ListHeaderComponent={searchResults === null ? header : null}
         ListEmptyComponent={
           searchResults && <EmptyState speciesId="certhia-familiaris" message={t('species.noMatch')} isCompact />

@@ -1,7 +1,7 @@
 import type { CalendarDate } from '../dates';
 import { hasCoordinates } from '../geography';
 import { removeUnstorableCharacters } from '../text';
-import type { ObservationFields, ObservationPlace } from './types';
+import { NO_PLACE, type ObservationFields, type ObservationPlace } from './types';
 import { type DateErrorCode, validateCount, validateNote, validateObservedOn, validatePlaceName } from './validation';
 
 export interface ObservationDraft {
@@ -20,8 +20,6 @@ export interface ObservationErrors {
   count: 'countOutOfRange' | null;
   note: 'noteTooLong' | null;
 }
-
-const NO_PLACE: ObservationPlace = { lat: null, lng: null, siteId: null, placeName: '' };
 
 /** Returns null for blank text, and NaN for anything but digits and spaces. */
 export function parseCount(countText: string): number | null {
@@ -53,16 +51,16 @@ export function validateObservationDraft(
   };
 }
 
+export function cleanPlace({ lat, lng, siteId, placeName }: ObservationPlace): ObservationPlace {
+  return { lat, lng, siteId, placeName: removeUnstorableCharacters(placeName).trim() };
+}
+
 /** Converts a valid `draft` to the fields to store. */
 export function convertDraftToFields(draft: ObservationDraft, speciesId: string): ObservationFields {
-  const { lat, lng, siteId, placeName } = draft.place ?? NO_PLACE;
   return {
     speciesId,
     observedOn: draft.observedOn,
-    lat,
-    lng,
-    siteId,
-    placeName: removeUnstorableCharacters(placeName).trim(),
+    ...cleanPlace(draft.place ?? NO_PLACE),
     count: parseCount(draft.countText),
     note: removeUnstorableCharacters(draft.note).trim(),
     isShared: draft.isShared,

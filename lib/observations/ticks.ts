@@ -1,3 +1,4 @@
+import { groupItems } from '../collections';
 import { type CalendarDate, getYear } from '../dates';
 import { memoizeByIdentity } from '../memoize';
 import type { Observation } from './types';
@@ -27,18 +28,14 @@ export const getLifeList = memoizeByIdentity(collectTicks);
 
 /** Groups the dated observations by year. */
 export const groupByYear = memoizeByIdentity(
-  (observations: readonly Observation[]): ReadonlyMap<number, readonly Observation[]> => {
-    const groups = new Map<number, Observation[]>();
-    for (const observation of observations) {
-      if (observation.observedOn === null) continue;
-      const year = getYear(observation.observedOn);
-      const group = groups.get(year);
-      if (group) group.push(observation);
-      else groups.set(year, [observation]);
-    }
-    return groups;
-  },
+  (observations: readonly Observation[]): ReadonlyMap<number, readonly Observation[]> =>
+    groupItems(observations, ({ observedOn }) => (observedOn === null ? null : getYear(observedOn))),
 );
+
+/** Returns the years that have an observation, latest first. */
+export function listYears(observations: readonly Observation[]): number[] {
+  return [...groupByYear(observations).keys()].sort((first, second) => second - first);
+}
 
 const NO_OBSERVATIONS: readonly Observation[] = [];
 
@@ -54,6 +51,15 @@ export function getTickKind(
 ): TickKind | null {
   if (!getLifeList(observations).has(speciesId)) return 'life';
   return date !== null && !getYearList(observations, getYear(date)).has(speciesId) ? 'year' : null;
+}
+
+/** Returns which tick `observation`, one of `observations`, is, if any. */
+export function getEarnedTickKind(observations: readonly Observation[], observation: Observation): TickKind | null {
+  const { id, speciesId, observedOn } = observation;
+  if (getLifeList(observations).get(speciesId)?.id === id) return 'life';
+  return observedOn !== null && getYearList(observations, getYear(observedOn)).get(speciesId)?.id === id
+    ? 'year'
+    : null;
 }
 
 export function sortNewestFirst(observations: readonly Observation[]): Observation[] {

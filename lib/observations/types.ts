@@ -21,3 +21,5 @@ export type Observation = ObservationFields & RecordMetadata;
 export type ObservationInput = RecordInput<ObservationFields>;
 
 export type ObservationPlace = Pick<ObservationFields, 'lat' | 'lng' | 'siteId' | 'placeName'>;
+
+export const NO_PLACE: ObservationPlace = { lat: null, lng: null, siteId: null, placeName: '' };

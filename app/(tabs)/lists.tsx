@@ -1,0 +1,1 @@
+export { MyListsScreen as default } from '@/components/lists/MyListsScreen';

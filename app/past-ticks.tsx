@@ -1,0 +1,1 @@
+export { PastTicksScreen as default } from '@/components/lists/PastTicksScreen';
