@@ -62,7 +62,8 @@ test('a call over 10 s shows the retry banner and keeps the cache', async ({ ope
   await expect(page.getByRole('button', { name: /Koltrast/ })).toBeVisible();
   await page.route('**/sightings?*', () => undefined);
 
-  await page.reload();
+  await page.getByRole('button', { name: 'Radius: 25 km' }).click();
+  await page.getByRole('radio', { name: '50 km' }).click();
 
   await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible({ timeout: 40_000 });
   await expect(page.getByRole('button', { name: /Koltrast/ })).toBeAttached();

@@ -12,9 +12,9 @@ const FILTERS_HEIGHT = 51;
 const FOCUS_SHEET_HEIGHT = 222;
 const MINIMIZED_SHEET_HEIGHT = 70;
 const COLLAPSED_SHEET_RATIO = 0.37;
-const MAX_SHEET_RATIO = 0.55;
+const MAX_SHEET_RATIO = 0.48;
 /** The height that each further line of scaled text adds to a control. */
-const LINE_HEIGHT = 20;
+const LINE_HEIGHT = 12;
 const CIRCLE_MARGIN = 10;
 
 /** Divides the Explore screen between the controls at the top, the map and the sheet. */

@@ -36,7 +36,7 @@ interface ExploreMapProps extends Pick<
   focusedSighting: Sighting | null;
   userPosition: Coordinates | null;
   onCameraRequest(camera: MapCamera): void;
-  /** Called for a cluster whose members are at one position, with their sighting or site ids. */
+  /** Called for a cluster that no zoom splits, with their sighting or site ids. */
   onSelectMembers(memberIds: string[]): void;
 }
 

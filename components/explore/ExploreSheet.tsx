@@ -3,8 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/common/Button';
+import { Text } from '@/components/common/Text';
 import { useExploreArea } from '@/hooks/useExploreArea';
 import type { ExploreContent, ListedSite } from '@/hooks/useExploreContent';
+import { useIsStackedLayout } from '@/hooks/useLayout';
 import { useUpdatedLabel } from '@/hooks/useUpdatedLabel';
 import type { Find } from '@/lib/explore/finds';
 import { joinDetails } from '@/lib/formatting';
@@ -48,6 +50,8 @@ export function ExploreSheet({
   const { chosenPlace, radiusKm, layerFilter, isMissingOnly } = preferences;
   const { feed, finds, sites, focusedFind } = content;
   const updatedLabel = useUpdatedLabel(feed.snapshot);
+  // In large text the subtitle scrolls with the list, because a fixed one would fill the collapsed sheet.
+  const isStacked = useIsStackedLayout();
 
   function getFocusView(): SheetView | null {
     if (!focusedFind) return null;
@@ -124,15 +128,30 @@ export function ExploreSheet({
     return feed.reloadFeed();
   }
 
-  const { key, title, subtitle, ...listProps } =
+  const { key, title, subtitle, header, ...listProps } =
     getSelectionView() ?? getFocusView() ?? (area ? getAreaView() : getPromptView());
   return (
-    <FindSheet {...sheetProps} title={title} subtitle={subtitle}>
-      <ExploreList key={key} {...listProps} onRefresh={refreshArea} />
+    <FindSheet {...sheetProps} title={title} subtitle={isStacked ? null : subtitle}>
+      <ExploreList
+        key={key}
+        {...listProps}
+        header={
+          <>
+            {isStacked && (
+              <Text variant="secondary" style={styles.subtitle}>
+                {subtitle}
+              </Text>
+            )}
+            {header}
+          </>
+        }
+        onRefresh={refreshArea}
+      />
     </FindSheet>
   );
 }
 
 const styles = StyleSheet.create({
+  subtitle: { paddingHorizontal: SPACING.titleInset, paddingBottom: SPACING.gap },
   clear: { marginHorizontal: SPACING.gutter, marginBottom: SPACING.gap },
 });

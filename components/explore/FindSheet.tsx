@@ -9,6 +9,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 
 import { IconButton } from '@/components/common/IconButton';
 import { Text } from '@/components/common/Text';
+import { useIsStackedLayout } from '@/hooks/useLayout';
 import { useColors } from '@/hooks/useTheme';
 import { FLOATING_SHADOW, RADII, SPACING } from '@/theme';
 
@@ -21,7 +22,7 @@ export type SheetPosition = 'minimized' | 'collapsed' | 'expanded';
 
 interface FindSheetProps {
   title: string;
-  subtitle: string;
+  subtitle: string | null;
   position: SheetPosition;
   collapsedHeight: number;
   expandedHeight: number;
@@ -41,6 +42,7 @@ export function FindSheet({
 }: FindSheetProps) {
   const { t } = useTranslation();
   const colors = useColors();
+  const isStacked = useIsStackedLayout();
   const [headerHeight, setHeaderHeight] = useState(0);
   const heights = { minimized: headerHeight, collapsed: collapsedHeight, expanded: expandedHeight };
   const targetHeight = heights[position];
@@ -79,12 +81,10 @@ export function FindSheet({
           <View style={[styles.handle, { backgroundColor: colors.outline }]} />
           <View style={styles.titleLine}>
             <View style={styles.titles}>
-              <Text role="heading" variant="heading" maxFontSizeMultiplier={1.5}>
+              <Text role="heading" variant={isStacked ? 'label' : 'heading'}>
                 {title}
               </Text>
-              <Text variant="secondary" maxFontSizeMultiplier={1.5}>
-                {subtitle}
-              </Text>
+              {subtitle !== null && <Text variant="secondary">{subtitle}</Text>}
             </View>
             <IconButton
               icon={isExpanded ? ChevronDown : ChevronUp}

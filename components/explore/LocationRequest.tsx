@@ -26,7 +26,12 @@ export function LocationRequest({ onRequest }: { onRequest(): void }) {
           onPress={() => void system.openSettings()}
         />
       ) : (
-        <Button label={t('explore.location.use')} icon={LocateFixed} isBusy={isLocating} onPress={onRequest} />
+        <Button
+          label={t('explore.location.use')}
+          icon={LocateFixed}
+          isBusy={isLocating || locationStatus === null}
+          onPress={onRequest}
+        />
       )}
     </Card>
   );

@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import Locate from 'lucide-react-native/icons/locate';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import { useState } from 'react';
@@ -18,6 +19,7 @@ const BUTTON_SIZE = 46;
 /** The buttons above the sheet. They keep to the right, clear of the map provider's logo. */
 export function MapActions({ onLocated }: { onLocated(): void }) {
   const { t } = useTranslation();
+  const isFocused = useIsFocused();
   const colors = useColors();
   const { area, preferences, locationStatus, isLocating, followDevice } = useExploreArea();
   const [isRequestVisible, setIsRequestVisible] = useState(false);
@@ -53,7 +55,11 @@ export function MapActions({ onLocated }: { onLocated(): void }) {
         />
       )}
       <QuickLogButton style={[styles.floating, styles.quickLog]} />
-      <Sheet title={t('explore.location.show')} isVisible={isRequestVisible} onClose={() => setIsRequestVisible(false)}>
+      <Sheet
+        title={t('explore.location.show')}
+        isVisible={isRequestVisible && isFocused}
+        onClose={() => setIsRequestVisible(false)}
+      >
         <LocationRequest onRequest={() => void locateDevice()} />
       </Sheet>
     </View>

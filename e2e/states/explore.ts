@@ -21,14 +21,18 @@ const SAMPLE_SIGHTINGS = (
 ).map(([speciesId, placeName, lat, lng, count]) => ({
   sightingId: `sample-${speciesId}`,
   observedOn: new Date().toLocaleDateString('sv-SE', { timeZone: 'Europe/Stockholm' }),
-  ...{ speciesId, placeName, lat, lng, count },
+  speciesId,
+  placeName,
+  lat,
+  lng,
+  count,
 }));
 
-/** Restarts the app with a feed that answers `json`, or that fails when `json` is null. */
-async function reloadWithFeed(page: Page, json: unknown[] | null): Promise<void> {
+/** Restarts the app with a feed that answers `json`. */
+async function reloadWithFeed(page: Page, json: unknown[]): Promise<void> {
   await expect(page.getByRole('main')).toBeVisible();
   const headers = { 'access-control-allow-origin': '*' };
-  await page.route(SIGHTINGS_URL, (route) => (json ? route.fulfill({ json, headers }) : route.abort()));
+  await page.route(SIGHTINGS_URL, (route) => route.fulfill({ json, headers }));
   await page.reload();
 }
 
@@ -84,7 +88,10 @@ export const EXPLORE_STATES: ScreenState[] = [
     device: HISTORY,
     async prepare(page, t) {
       await loadSampleFinds(page);
-      await reloadWithFeed(page, null);
+      await page.route(SIGHTINGS_URL, (route) => route.abort());
+      await page.getByRole('button', { name: t('explore.filters.radius') }).click();
+      await page.getByRole('radio', { name: '50 km' }).click();
+      await expect(page.getByRole('dialog')).toBeHidden();
       await waitForText('explore.feed.retry')(page, t);
     },
   },

@@ -3,8 +3,8 @@ import Supercluster from 'supercluster';
 import type { Coordinates } from '../catalog/types';
 import { getCameraBounds, getCameraOffset, type MapCamera, type Size, TILE_SIZE } from './camera';
 
-/** Items that are still one cluster at this zoom are at one position, and zooming in does not separate them. */
-const MAX_CLUSTER_ZOOM = 15;
+/** Items that are one cluster at this zoom are within about 300 m, and stay one cluster at any higher zoom. */
+const MAX_CLUSTER_ZOOM = 14;
 const CLUSTER_RADIUS = 62;
 
 export interface ClusterIndex<Item> {

@@ -115,7 +115,7 @@ export function createPinMarker(position: Coordinates): MapMarker {
   return createMarker('pin', position, PIN_IMAGE, Z_INDEXES.pin, null);
 }
 
-/** Returns the zoom that splits a cluster, or the ids of its members when they are at one position. */
+/** Returns the zoom that splits a cluster, or the ids of its members when no zoom does. */
 export function expandCluster(
   indexes: MarkerIndexes,
   layer: MarkerLayer,

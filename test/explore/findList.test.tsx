@@ -30,7 +30,7 @@ describe('finds', () => {
   it('lists a distant rarity first, with its label', async () => {
     await renderFinds([createSighting(), createSighting({ speciesId: 'pagophila-eburnea', ...getPositionNorth(20) })]);
 
-    expect(screen.getAllByRole('button', { name: /Gärdet/ })[0]).toHaveTextContent(/Ismås.*Rar/);
+    expect(screen.getAllByRole('button', { name: /Gärdet/ })[0]).toHaveTextContent(/Ismås.*Rare/);
   });
 
   it('marks a life tick and a year tick', async () => {
@@ -38,8 +38,8 @@ describe('finds', () => {
 
     await renderFinds([createSighting(), createSighting({ speciesId: 'turdus-merula' })], { observations });
 
-    expect(screen.getByRole('button', { name: /Talgoxe/ })).toHaveTextContent(/year/i);
-    expect(screen.getByRole('button', { name: /Koltrast/ })).toHaveTextContent(/life|New for you/i);
+    expect(screen.getByRole('button', { name: /Talgoxe/ })).toHaveTextContent(/Year tick/);
+    expect(screen.getByRole('button', { name: /Koltrast/ })).toHaveTextContent(/Life tick/);
   });
 
   it('opens Species Detail from a row', async () => {
@@ -61,7 +61,7 @@ describe('finds', () => {
   it('opens Quick log with one tap', async () => {
     const { getPathname } = await renderFinds([]);
 
-    fireEvent.press(screen.getByRole('button', { name: 'Quick log' }));
+    await act(async () => fireEvent.press(screen.getByRole('button', { name: 'Quick log' })));
 
     expect(getPathname()).toBe('/quick-log');
   });

@@ -12,8 +12,8 @@ import { createSighting, createSightingGrid, getMap, queryMarkers } from './supp
 const mockNativeMap = { animateCamera: jest.fn(), setCamera: jest.fn(), getCamera: jest.fn() };
 
 jest.mock('react-native-maps', () => {
-  const { useImperativeHandle } = require('react');
-  const { View } = require('react-native');
+  const { useImperativeHandle } = jest.requireActual('react');
+  const { View } = jest.requireActual('react-native');
   function MockMapView({ ref, ...props }) {
     useImperativeHandle(ref, () => mockNativeMap);
     return <View testID="map" {...props} />;
@@ -28,8 +28,8 @@ jest.mock('react-native-maps', () => {
 });
 
 // Jest does not resolve density suffixes, so each image stands for itself by its name.
-jest.mock('@/assets/markers', () => {
-  const fileNames = require('node:fs').readdirSync('assets/markers');
+jest.mock('@/assets/markers/images.generated', () => {
+  const fileNames = jest.requireActual('node:fs').readdirSync('assets/markers');
   const imageNames = fileNames.map((fileName) => fileName.split('@')[0]);
   return { MARKER_IMAGES: Object.fromEntries(imageNames.map((name) => [name, name])) };
 });

@@ -95,8 +95,9 @@ it.each([
   [/Quick log/, '/quick-log'],
 ])('passes the site from %s to %s', async (name, expectedPathname) => {
   const { getPathname, getSearchParams } = await renderApp(TOWER_URL);
+  const button = await screen.findByRole('button', { name });
 
-  fireEvent.press(await screen.findByRole('button', { name }));
+  await act(async () => fireEvent.press(button));
 
   expect([getPathname(), getSearchParams().siteId]).toEqual([expectedPathname, TOWER.id]);
 });

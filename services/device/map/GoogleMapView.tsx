@@ -2,7 +2,7 @@ import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 import MapView, { type Camera, Circle, type LatLng, Marker, PROVIDER_GOOGLE } from 'react-native-maps';
 
-import { MARKER_IMAGES } from '@/assets/markers';
+import { MARKER_IMAGES } from '@/assets/markers/images.generated';
 import type { Coordinates } from '@/lib/catalog/types';
 import { type MapCamera, MAX_ZOOM, MIN_ZOOM } from '@/lib/explore/camera';
 import { GENERIC_BIRD_IMAGE, MARKER_ANCHOR, MARKER_SIZE } from '@/lib/explore/markerImages';
