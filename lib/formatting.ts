@@ -45,3 +45,15 @@ export function formatDateRange(startDate: CalendarDate, endDate: CalendarDate, 
 export function joinDetails(...parts: (string | null | undefined | false)[]): string {
   return parts.filter(Boolean).join(' · ');
 }
+
+/** Joins `items` as a sentence does: "a, b and c". */
+export function formatList(items: readonly string[], language: Language): string {
+  const conjunction = language === 'sv' ? ' och ' : ' and ';
+  return [items.slice(0, -1).join(', '), items.at(-1)].filter(Boolean).join(conjunction);
+}
+
+/** Formats a duration as `m:ss`. */
+export function formatDuration(seconds: number): string {
+  const wholeSeconds = Math.round(seconds);
+  return `${Math.floor(wholeSeconds / 60)}:${String(wholeSeconds % 60).padStart(2, '0')}`;
+}

@@ -13,8 +13,9 @@ import { IconButton } from './IconButton';
 import { Text } from './Text';
 
 interface ScreenProps {
-  /** Without a title there is no header, and the children must offer the way back. */
   title?: string;
+  /** Buttons that float over the content, for a screen without a title. They must offer the way back. */
+  floatingHeader?: ReactNode;
   /** A form is closed with a cross; other screens have a back arrow. */
   isForm?: boolean;
   headerActions?: ReactNode;
@@ -27,7 +28,16 @@ interface ScreenProps {
 }
 
 /** The frame of every screen above the tabs: safe areas, header, scrolling, keyboard avoidance and footer. */
-export function Screen({ title, isForm, headerActions, footer, hasOwnScrolling, scrollRef, children }: ScreenProps) {
+export function Screen({
+  title,
+  floatingHeader,
+  isForm,
+  headerActions,
+  footer,
+  hasOwnScrolling,
+  scrollRef,
+  children,
+}: ScreenProps) {
   const { t } = useTranslation();
   const backgroundColor = useColors().background;
   const insets = useSafeAreaInsets();
@@ -52,6 +62,7 @@ export function Screen({ title, isForm, headerActions, footer, hasOwnScrolling, 
             {headerActions}
           </View>
         )}
+        {floatingHeader ? <View style={[styles.floatingHeader, { top: insets.top }]}>{floatingHeader}</View> : null}
         {hasOwnScrolling ? (
           <View style={styles.fill}>{children}</View>
         ) : (
@@ -78,6 +89,16 @@ const styles = StyleSheet.create({
     gap: 12,
     paddingHorizontal: SPACING.padding,
     paddingVertical: 10,
+  },
+  floatingHeader: {
+    position: 'absolute',
+    zIndex: 1,
+    left: 20,
+    right: 20,
+    flexDirection: 'row',
+    justifyContent: 'space-between',
+    paddingTop: 18,
+    pointerEvents: 'box-none',
   },
   content: { gap: SPACING.gap, paddingHorizontal: SPACING.gutter, paddingBottom: SPACING.padding },
   footer: { gap: SPACING.gap, paddingHorizontal: SPACING.padding, paddingTop: SPACING.gap, paddingBottom: 12 },
