@@ -5,6 +5,7 @@ import { Clock } from '../common/clock.js';
 import { buildDistanceKmSql, getBoundingBox } from '../common/geography.js';
 import { getSwedishDate, SWEDISH_TIME_ZONE } from '../common/time.js';
 import { acquireAdvisoryLock } from '../database/advisory-locks.js';
+import { buildBoundingBoxSql } from '../sightings/bounding-box-sql.js';
 import type { SightingInput } from '../sightings/ingestion.service.js';
 import { SAME_BIRD_DISTANCE_KM } from '../sightings/sighting.entity.js';
 import { AlertEvent } from './alert-event.entity.js';
@@ -23,7 +24,7 @@ export interface NewAlerts {
 /** Finds the reports of the same bird, the sighting itself among them. */
 const SAME_BIRD_SQL = `
   SELECT array_agg(id) AS "sightingIds", array_remove(array_agg(reporter_id), NULL) AS "reporterIds" FROM sightings
-  WHERE rarity_rank = $1 AND observed_on = $2 AND species_id = $3 AND lat BETWEEN $6 AND $7
+  WHERE rarity_rank = $1 AND observed_on = $2 AND species_id = $3 AND ${buildBoundingBoxSql('$6', '$7', '$8', '$9')}
     AND ${buildDistanceKmSql('$4', '$5', 'lat', 'lng')} <= ${SAME_BIRD_DISTANCE_KM}`;
 
 // The scalar subqueries are one index probe for each recipient, whatever the planner's statistics say.
@@ -112,7 +113,7 @@ export class AlertRulesService {
   }
 
   private async findReportsOfSameBird(transaction: EntityManager, sighting: SightingInput) {
-    const { south, north } = getBoundingBox(sighting, SAME_BIRD_DISTANCE_KM);
+    const { south, north, west, east } = getBoundingBox(sighting, SAME_BIRD_DISTANCE_KM);
     const [reports] = await transaction.query<[{ sightingIds: string[]; reporterIds: string[] }]>(SAME_BIRD_SQL, [
       getRarityRank(sighting),
       sighting.observedOn,
@@ -121,6 +122,8 @@ export class AlertRulesService {
       sighting.lng,
       south,
       north,
+      west,
+      east,
     ]);
     return reports;
   }

@@ -19,9 +19,9 @@ export function getDistanceKm(from: Coordinates, to: Coordinates): number {
 
 /** `getDistanceKm` as an SQL expression. The arguments are column names or placeholders, never values. */
 export function buildDistanceKmSql(fromLat: string, fromLng: string, toLat: string, toLng: string): string {
-  return `${2 * EARTH_RADIUS_KM} * asin(least(1, sqrt(
-    sin(radians(${toLat} - ${fromLat}) / 2) ^ 2 +
-    cos(radians(${fromLat})) * cos(radians(${toLat})) * sin(radians(${toLng} - ${fromLng}) / 2) ^ 2)))`;
+  return `${2 * EARTH_RADIUS_KM} * asin(least(1, sqrt((
+    1 - cos(radians(${toLat} - ${fromLat})) +
+    cos(radians(${fromLat})) * cos(radians(${toLat})) * (1 - cos(radians(${toLng} - ${fromLng})))) / 2)))`;
 }
 
 /** Returns a box that contains the circle. It does not wrap at the antimeridian, which is far from Sweden. */

@@ -115,16 +115,8 @@ export class InitialSchema1799631000000 implements MigrationInterface {
       WHERE reporter_id IS NOT NULL
     `);
     await queryRunner.query(`
-      CREATE INDEX "sightings_feed" ON "sightings" (
-          "rarity_rank",
-          "observed_on",
-          "lat",
-          "lng",
-          "species_id",
-          "place_name",
-          "count",
-          "id"
-      )
+      CREATE INDEX "sightings_feed" ON "sightings" ("rarity_rank", "observed_on", (floor("lat" * 10)::integer), "lng", "lat")
+      INCLUDE ("species_id", "place_name", "count", "id")
     `);
     await queryRunner.query(`
       CREATE TABLE "custom_lists" (

@@ -5,24 +5,26 @@ import { Clock } from '../common/clock.js';
 import { buildDistanceKmSql, getBoundingBox } from '../common/geography.js';
 import { getSwedishDate } from '../common/time.js';
 import type { NearbySighting, SightingsQuery } from './dto/sightings.dto.js';
+import { buildBoundingBoxSql } from './bounding-box-sql.js';
 import { mergeRepeats } from './merge-repeats.js';
 
 export const RECENT_DAY_COUNT = 7;
 const MAX_FEED_ROW_COUNT = 1000;
 
-const DISTANCE_KM_SQL = buildDistanceKmSql('$1', '$2', 'lat', 'lng');
-
-// Most repeats have identical coordinates and are merged here. `mergeRepeats` merges the rest.
+// OFFSET 0 keeps the planner from computing the distance again for the filter.
 const NEAREST_SIGHTINGS_SQL = `
   SELECT id AS "sightingId", species_id AS "speciesId", to_char(observed_on::timestamp, 'YYYY-MM-DD') AS "observedOn",
     lat, lng, place_name AS "placeName", count
   FROM (
-    SELECT rarity_rank, min(id COLLATE "C") AS id, species_id, observed_on, lat, lng, place_name, max(count) AS count,
-      ${DISTANCE_KM_SQL} AS distance_km
-    FROM sightings
-    WHERE rarity_rank = ANY ($4::smallint[]) AND observed_on = ANY ($5::date[]) AND lat BETWEEN $6 AND $7 AND lng BETWEEN $8 AND $9
-    GROUP BY rarity_rank, observed_on, lat, lng, species_id, place_name
-    HAVING ${DISTANCE_KM_SQL} <= $3
+    SELECT * FROM (
+      SELECT rarity_rank, id, species_id, observed_on, lat, lng, place_name, count,
+        ${buildDistanceKmSql('$1', '$2', 'lat', 'lng')} AS distance_km
+      FROM sightings
+      WHERE rarity_rank = ANY ($4::smallint[]) AND observed_on = ANY ($5::date[])
+        AND ${buildBoundingBoxSql('$6', '$7', '$8', '$9')}
+      OFFSET 0
+    ) AS in_box
+    WHERE distance_km <= $3
     ORDER BY rarity_rank, distance_km, observed_on DESC, id LIMIT $10 OFFSET $11
   ) AS nearest
   ORDER BY rarity_rank, distance_km, observed_on DESC, id`;

@@ -5,8 +5,8 @@ import { User } from '../account/user.entity.js';
 export const SAME_BIRD_DISTANCE_KM = 2;
 
 @Entity('sightings')
-// The last four columns let the feed be read from the index alone, where nearby sightings are adjacent.
-@Index('sightings_feed', ['rarityRank', 'observedOn', 'lat', 'lng', 'speciesId', 'placeName', 'count', 'id'])
+// An expression index, defined in the migration. It covers the feed's columns, so the feed never reads the table.
+@Index('sightings_feed', { synchronize: false })
 export class Sighting {
   @PrimaryColumn('text')
   id: string;
