@@ -1,7 +1,7 @@
 import MailCheck from 'lucide-react-native/icons/mail-check';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { type LayoutChangeEvent, StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';
@@ -12,7 +12,13 @@ import { useAdapters } from '@/hooks/useContainer';
 import type { SignInForm } from '@/hooks/useSignInForm';
 import { SPACING, TEXT_STYLES } from '@/theme';
 
-export function CodeStep({ form, email }: { form: SignInForm; email: string }) {
+interface CodeStepProps {
+  form: SignInForm;
+  email: string;
+  onFieldLayout(event: LayoutChangeEvent): void;
+}
+
+export function CodeStep({ form, email, onFieldLayout }: CodeStepProps) {
   const { t } = useTranslation();
   const { system } = useAdapters();
   const { resendSeconds } = form;
@@ -31,7 +37,7 @@ export function CodeStep({ form, email }: { form: SignInForm; email: string }) {
           {sentMessage}
         </Text>
       </View>
-      <Card>
+      <Card onLayout={onFieldLayout}>
         <TextField
           autoFocus
           label={t('account.code.label')}

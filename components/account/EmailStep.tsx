@@ -2,6 +2,7 @@ import Bell from 'lucide-react-native/icons/bell';
 import CloudCheck from 'lucide-react-native/icons/cloud-check';
 import TabletSmartphone from 'lucide-react-native/icons/tablet-smartphone';
 import { useTranslation } from 'react-i18next';
+import type { LayoutChangeEvent } from 'react-native';
 
 import { Card } from '@/components/common/Card';
 import { EmptyState } from '@/components/common/EmptyState';
@@ -18,13 +19,18 @@ const BENEFITS = [
   { key: 'alerts', icon: Bell },
 ] as const;
 
-export function EmailStep({ form }: { form: SignInForm }) {
+interface EmailStepProps {
+  form: SignInForm;
+  onFieldLayout(event: LayoutChangeEvent): void;
+}
+
+export function EmailStep({ form, onFieldLayout }: EmailStepProps) {
   const { t } = useTranslation();
   const observationCount = useObservations().length;
   return (
     <>
       <EmptyState isCompact speciesId="luscinia-svecica" message={t('account.signIn.introduction')} />
-      <Card>
+      <Card onLayout={onFieldLayout}>
         <TextField
           label={t('account.signIn.email')}
           placeholder={t('account.signIn.emailPlaceholder')}
@@ -32,7 +38,7 @@ export function EmailStep({ form }: { form: SignInForm }) {
           autoComplete="email"
           autoCapitalize="none"
           autoCorrect={false}
-          enterKeyHint="send"
+          returnKeyType="send"
           value={form.emailText}
           error={form.errorMessage}
           onChangeText={form.changeEmail}

@@ -1,5 +1,6 @@
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect, useEffectEvent, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { LayoutChangeEvent, ScrollView } from 'react-native';
 
 import { Button } from '@/components/common/Button';
 import { Screen } from '@/components/common/Screen';
@@ -18,6 +19,7 @@ export function SignInScreen() {
   const goBack = useGoBack();
   const showToast = useShowToast();
   const accountEmail = useAccountEmail();
+  const scrollRef = useRef<ScrollView>(null);
   const form = useSignInForm();
   const { sentEmail, activity } = form;
 
@@ -29,6 +31,11 @@ export function SignInScreen() {
     if (accountEmail !== null) finishSignIn();
   }, [accountEmail]);
   useAndroidBack(sentEmail === null ? null : form.returnToEmail);
+
+  // An error makes the field's card taller. With the keyboard open or large text, it would be out of view.
+  function revealError({ nativeEvent }: LayoutChangeEvent) {
+    if (form.errorMessage !== null) scrollRef.current?.scrollTo({ y: nativeEvent.layout.y, animated: false });
+  }
 
   const action =
     sentEmail === null
@@ -46,8 +53,12 @@ export function SignInScreen() {
         };
 
   return (
-    <Screen isForm title={t('account.signIn.title')} footer={<Button {...action} />}>
-      {sentEmail === null ? <EmailStep form={form} /> : <CodeStep form={form} email={sentEmail} />}
+    <Screen isForm scrollRef={scrollRef} title={t('account.signIn.title')} footer={<Button {...action} />}>
+      {sentEmail === null ? (
+        <EmailStep form={form} onFieldLayout={revealError} />
+      ) : (
+        <CodeStep form={form} email={sentEmail} onFieldLayout={revealError} />
+      )}
     </Screen>
   );
 }

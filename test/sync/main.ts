@@ -12,7 +12,7 @@ import { describeSessions } from './integration/sessions';
 import { runSimulation } from './simulation/runSimulation';
 
 const { values } = parseArgs({
-  options: { seeds: { type: 'string', default: '20' }, 'first-seed': { type: 'string', default: '1' } },
+  options: { seeds: { type: 'string', default: '40' }, 'first-seed': { type: 'string', default: '1' } },
 });
 const positiveIntegerSchema = z.coerce.number().int().positive();
 const options = z.object({ seeds: positiveIntegerSchema, 'first-seed': positiveIntegerSchema }).parse(values);
