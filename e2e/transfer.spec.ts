@@ -57,3 +57,13 @@ test('an export restores the observations on another phone', async ({ openApp })
 
   await expect(secondPhone.getByRole('heading', { name: '40 observations imported' })).toBeVisible();
 });
+
+test('the result leads to My Lists', async ({ openApp }) => {
+  const page = await openApp({ path: '/profile' });
+  await page.getByRole('button', { name: /^Import observations/ }).click();
+  await importSpreadsheet(page);
+
+  await page.getByRole('button', { name: 'Open My Lists' }).click();
+
+  await expect(page.getByRole('tab', { name: 'My Lists', selected: true })).toBeVisible();
+});

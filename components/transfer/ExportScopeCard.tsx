@@ -17,6 +17,8 @@ import { useCustomLists } from '@/hooks/useRecords';
 import type { CustomList } from '@/lib/lists/types';
 import { SPACING } from '@/theme';
 
+const RANGE_FIELDS = ['startDate', 'endDate'] as const;
+
 interface ExportScopeCardProps {
   range: DateRange;
   /** When set, it replaces the range. */
@@ -61,7 +63,7 @@ export function ExportScopeCard({ range, list, onChangeRange, onChangeList }: Ex
           onChange={onChangeList}
         />
       ) : (
-        (['startDate', 'endDate'] as const).map((field) => (
+        RANGE_FIELDS.map((field) => (
           <View key={field}>
             <Row
               title={labels[field]}

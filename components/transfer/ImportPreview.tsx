@@ -24,6 +24,8 @@ import { Notice } from './Notice';
 import { SkippedRowsCard } from './SkippedRowsCard';
 import { SpeciesQuestionCard } from './SpeciesQuestionCard';
 
+const IGNORED_KINDS = ['ignoredColumns', 'ignoredSheets'] as const;
+
 interface ImportPreviewProps {
   fileName: string;
   parsedFile: ParsedObservationFile;
@@ -109,7 +111,7 @@ export function ImportPreview({
           onAnswer={(speciesId) => onAnswer(question.key, speciesId)}
         />
       ))}
-      {(['ignoredColumns', 'ignoredSheets'] as const).map(
+      {IGNORED_KINDS.map(
         (kind) =>
           parsedFile[kind].length > 0 && (
             <Banner

@@ -41,7 +41,7 @@ export function ImportStart({ failure, onChooseFile }: { failure?: ImportFailure
         />
       ) : (
         <EmptyState
-          speciesId="grus-grus"
+          speciesId="cyanistes-caeruleus"
           title={t('transfer.import.heading')}
           message={t('transfer.import.message')}
           isCompact

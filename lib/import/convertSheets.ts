@@ -34,12 +34,21 @@ function convertEntry(
   if ('reason' in values) return { rowNumber, name, ...values };
 
   // The id does not depend on the answer to an ambiguous name, so a second answer adds no second record.
-  const identity = context.createIdentity(row, { ...values, speciesId: [...match.speciesIds].sort().join() });
-  const candidates = match.speciesIds.map((id): ImportedObservation => ({
-    ...identity,
-    speciesId: id,
-    ...values,
+  const { id, createdAt, updatedAt } = context.createIdentity(row, [...match.speciesIds].sort().join(), values);
+  const { observedOn, lat, lng, siteId, placeName, count, note } = values;
+  const candidates = match.speciesIds.map((matchedId): ImportedObservation => ({
+    id,
+    speciesId: matchedId,
+    observedOn,
+    lat,
+    lng,
+    siteId,
+    placeName,
+    count,
+    note,
     isShared: false,
+    createdAt,
+    updatedAt,
   }));
   const [observation] = candidates;
   return observation && candidates.length === 1

@@ -31,6 +31,8 @@ function parseMonth(month: string): number {
 
 /** Parses `text` as `YYYY-MM-DD`, ignoring a trailing time or interval end. `order` applies only where the text leaves it open. */
 export function parseDate(text: string, order: DateOrder, today: string): string | null {
+  if (isCalendarDate(text)) return text;
+
   const buildDate = (yearText = '', monthText = '', dayText = '') => {
     const [year, month, day] = [expandYear(yearText, today), parseMonth(monthText), Number(dayText)];
     const date = `${year}-${String(month).padStart(2, '0')}-${String(day).padStart(2, '0')}`;

@@ -29,7 +29,10 @@ const SWEDEN_PATTERN = /^(se|swe|sweden|sverige)(-|$)/i;
 const NOT_FOUND_PATTERN = /^(0|ej återfunnen|ej funnen|absent)$/i;
 
 export function createRow(cells: readonly string[], { columns, source }: Pick<Header, 'columns' | 'source'>): Row {
-  const getCell = (field: Field) => cells[columns[field] ?? -1] ?? '';
+  const getCell = (field: Field) => {
+    const columnIndex = columns[field];
+    return columnIndex === undefined ? '' : (cells[columnIndex] ?? '');
+  };
   return {
     source,
     has: (field) => columns[field] !== undefined,
