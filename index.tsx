@@ -5,7 +5,10 @@ import { ExpoRoot } from 'expo-router';
 import { preventAutoHideAsync } from 'expo-splash-screen';
 
 import { AppProviders } from '@/components/root/AppProviders';
+import { defineBackgroundCheck } from '@/services/device/backgroundCheck';
 import { createProductionAdapters } from '@/services/device/productionAdapters';
+import { checkAlerts } from '@/stores/alertDelivery';
+import { startApp } from '@/stores/startApp';
 
 const adapters = createProductionAdapters();
 const routes = require.context('./app');
@@ -18,5 +21,6 @@ function App() {
   );
 }
 
+defineBackgroundCheck(async () => checkAlerts(await startApp(adapters)));
 void preventAutoHideAsync();
 registerRootComponent(App);

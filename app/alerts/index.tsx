@@ -1,0 +1,5 @@
+import { InboxScreen } from '@/components/alerts/InboxScreen';
+
+export default function InboxRoute() {
+  return <InboxScreen />;
+}

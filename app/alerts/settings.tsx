@@ -1,0 +1,5 @@
+import { AlertSettingsScreen } from '@/components/alerts/AlertSettingsScreen';
+
+export default function AlertSettingsRoute() {
+  return <AlertSettingsScreen />;
+}

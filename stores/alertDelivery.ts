@@ -1,0 +1,77 @@
+import {
+  type DeliveryLog,
+  EMPTY_DELIVERY_LOG,
+  listDueAlerts,
+  recordInboxCheck,
+  recordPushMessages,
+} from '@/lib/alerts/deliveryLog';
+import type { AlertPayload } from '@/lib/alerts/types';
+import { createNotificationContent } from '@/services/alerts/notificationContent';
+import type { Session } from '@/services/api/Session';
+import type { DeliveredNotification } from '@/services/device/notifications';
+
+import { createAlertInboxStore } from './alertInboxStore';
+import { getLanguage, getSession, updateSessionValue } from './alertSession';
+import type { Container } from './container';
+import { createSettingsStore } from './settingsStore';
+
+const STORAGE_KEY = 'alertDeliveryLog';
+
+/**
+ * Resolves to the log before `update`, or to null when `session` has ended. Each route reads and writes the log in this
+ * one transaction, so only one of them finds an alert missing from it.
+ */
+async function updateLog(container: Container, session: Session, update: (log: DeliveryLog) => DeliveryLog) {
+  const result = await updateSessionValue<DeliveryLog>(container, session, STORAGE_KEY, (log) =>
+    update(log ?? EMPTY_DELIVERY_LOG),
+  );
+  return result && (result.previousValue ?? EMPTY_DELIVERY_LOG);
+}
+
+async function recordPushedIds(container: Container, alertIds: string[]): Promise<DeliveryLog | null> {
+  const session = getSession(container);
+  const now = container.adapters.system.getCurrentTime().getTime();
+  return session && updateLog(container, session, (log) => recordPushMessages(log, alertIds, now));
+}
+
+/**
+ * Refreshes the inbox and raises a local notification for each new alert that push has not delivered. Resolves to false
+ * when the inbox could not be loaded.
+ */
+export async function checkAlerts(container: Container): Promise<boolean> {
+  const { notifications, system } = container.adapters;
+  const session = getSession(container);
+  if (!session) return true;
+
+  const inboxStore = container.resolve(createAlertInboxStore);
+  if (!(await inboxStore.getState().refreshInbox())) return false;
+
+  const presented = await notifications.listPresented();
+  const pushedIds = presented.filter(({ isPush }) => isPush).map(({ payload }) => payload.alertId);
+  if (pushedIds.length > 0) await recordPushedIds(container, pushedIds);
+
+  const { alerts } = inboxStore.getState();
+  const now = system.getCurrentTime().getTime();
+  const previousLog = await updateLog(container, session, (log) => recordInboxCheck(log, alerts, now));
+  if (!previousLog || (await notifications.getPermissionStatus()) !== 'granted') return true;
+
+  const { speciesNameLanguage } = container.resolve(createSettingsStore).getState().settings;
+  for (const alert of listDueAlerts(previousLog, alerts, now)) {
+    await notifications.showNotification(createNotificationContent(alert, getLanguage(container), speciesNameLanguage));
+  }
+  return true;
+}
+
+/** Handles a push message in the foreground, and resolves to whether to show it. A guest is shown none. */
+export async function handlePushMessage(container: Container, { alertId }: AlertPayload): Promise<boolean> {
+  const previousLog = await recordPushedIds(container, [alertId]);
+  void container.resolve(createAlertInboxStore).getState().refreshInbox();
+  return previousLog !== null && !previousLog.notifiedIds.includes(alertId);
+}
+
+export async function recordNotificationPress(container: Container, { payload, isPush }: DeliveredNotification) {
+  await Promise.all([
+    container.resolve(createAlertInboxStore).getState().markRead([payload.alertId]),
+    isPush && recordPushedIds(container, [payload.alertId]),
+  ]);
+}
