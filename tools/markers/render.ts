@@ -1,6 +1,6 @@
 // Renders the map markers. Run it after the illustrations or the species catalogue have changed.
 import { existsSync, readdirSync, rmSync } from 'node:fs';
-import { mkdir, writeFile } from 'node:fs/promises';
+import { mkdir, rename, writeFile } from 'node:fs/promises';
 
 import sharp from 'sharp';
 
@@ -68,11 +68,17 @@ async function drawAllMarkers(): Promise<Map<string, string>> {
   return svgs;
 }
 
+/** Atomic, because a running bundler fails on an empty image. */
+async function replaceFile(filePath: string, content: Buffer): Promise<void> {
+  await writeFile(`${filePath}.tmp`, content);
+  await rename(`${filePath}.tmp`, filePath);
+}
+
 async function writeMarker(imageName: string, svg: string): Promise<void> {
   for (const [scale, outputPaths] of Object.entries(listOutputPaths(imageName))) {
     const image = sharp(Buffer.from(svg), { density: 72 * Number(scale) });
     const webp = await image.webp({ quality: 68, alphaQuality: 40, effort: 5, smartSubsample: true }).toBuffer();
-    for (const outputPath of outputPaths) await writeFile(resolveProjectPath(outputPath), webp);
+    for (const outputPath of outputPaths) await replaceFile(resolveProjectPath(outputPath), webp);
   }
 }
 
