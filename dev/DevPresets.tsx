@@ -11,10 +11,13 @@ import { createSampleHistory } from './sampleHistory';
 const SAMPLE_SEED = 7;
 
 export async function loadSampleHistory(container: Container, observationCount: number): Promise<void> {
-  await container
-    .resolve(createRecordsStore)
-    .getState()
-    .saveObservations(createSampleHistory(observationCount, SAMPLE_SEED));
+  const history = createSampleHistory(
+    observationCount,
+    SAMPLE_SEED,
+    new Date(),
+    useDevSettings.getState().sampleYearCount,
+  );
+  await container.resolve(createRecordsStore).getState().saveObservations(history);
 }
 
 async function applyPresets(container: Container): Promise<void> {

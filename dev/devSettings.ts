@@ -19,6 +19,7 @@ export interface DevSettings {
   isMenuVisible: boolean;
   /** How many sample observations to add at the next start. */
   sampleObservationCount: number;
+  sampleYearCount: number;
   skipsIntroduction: boolean;
 }
 
@@ -34,6 +35,7 @@ const DEFAULT_DEV_SETTINGS: DevSettings = {
   apiUrl: null,
   isMenuVisible: true,
   sampleObservationCount: 0,
+  sampleYearCount: 6,
   skipsIntroduction: false,
 };
 

@@ -10,7 +10,9 @@ import { StyleSheet, View } from 'react-native';
 import { Icon } from '@/components/common/Icon';
 import { Text } from '@/components/common/Text';
 import { Touchable } from '@/components/common/Touchable';
+import { IntroductionScreen } from '@/components/introduction/IntroductionScreen';
 import { useIsStackedLayout } from '@/hooks/useLayout';
+import { useSetting } from '@/hooks/useSettings';
 import { useColors } from '@/hooks/useTheme';
 import { useUnreadAlertCount } from '@/hooks/useUnreadAlertCount';
 import { RADII } from '@/theme';
@@ -100,6 +102,7 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps) {
 }
 
 export function TabNavigator() {
+  if (!useSetting('hasSeenIntroduction')) return <IntroductionScreen />;
   return (
     <Tabs screenOptions={{ headerShown: false, freezeOnBlur: true }} tabBar={(props) => <TabBar {...props} />}>
       {TABS.map(({ routeName }) => (

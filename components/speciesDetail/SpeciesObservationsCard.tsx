@@ -9,6 +9,7 @@ import { ObservationRow } from '@/components/observations/ObservationRow';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useObservations } from '@/hooks/useRecords';
 import { useColors } from '@/hooks/useTheme';
+import { joinDetails } from '@/lib/formatting';
 import { sortNewestFirst } from '@/lib/observations/ticks';
 import type { Observation } from '@/lib/observations/types';
 import { RADII, SPACING } from '@/theme';
@@ -16,12 +17,18 @@ import { RADII, SPACING } from '@/theme';
 function Milestone({ label, observation }: { label: string; observation: Observation }) {
   const { formatRelativeDate } = useFormatters();
   const backgroundColor = useColors().primaryContainer;
+  const dateText = formatRelativeDate(observation.observedOn);
   return (
-    <View accessible style={[styles.milestone, { backgroundColor }]}>
+    <View
+      accessible
+      role="group"
+      aria-label={`${label}: ${joinDetails(dateText, observation.placeName)}`}
+      style={[styles.milestone, { backgroundColor }]}
+    >
       <Text variant="captionStrong" color="primary">
         {label}
       </Text>
-      <Text variant="name">{formatRelativeDate(observation.observedOn)}</Text>
+      <Text variant="name">{dateText}</Text>
       {observation.placeName !== '' && <Text variant="secondary">{observation.placeName}</Text>}
     </View>
   );

@@ -1,5 +1,6 @@
 import { expect } from '@playwright/test';
 
+import { openDialog } from '../support/stateActions';
 import type { ScreenState } from './types';
 
 const HISTORY = { sampleObservationCount: 600 };
@@ -21,10 +22,8 @@ export const SPECIES_STATES: ScreenState[] = [
   {
     name: 'species/rarity-filter',
     path: '/species',
-    async prepare(page, t) {
-      await page.getByRole('button', { name: t('species.filters.rarity'), exact: true }).click();
-      await expect(page.getByRole('dialog')).toBeVisible();
-    },
+    prepare: (page, t) =>
+      openDialog(page, page.getByRole('button', { name: t('species.filters.rarity'), exact: true })),
   },
   {
     name: 'species/taxonomic',

@@ -1,4 +1,4 @@
-import { expect, type Page } from '@playwright/test';
+import { expect, type Locator, type Page } from '@playwright/test';
 
 export async function openTab(page: Page, name: string): Promise<void> {
   await page.getByRole('tab', { name }).click();
@@ -34,4 +34,9 @@ export async function logObservation(page: Page, speciesName: string, date?: str
     await pickDate(page, date);
   }
   await saveForm(page);
+}
+
+/** A list's row on My Lists, which holds its "ticked / total". */
+export function getListRow(page: Page, listName: string): Locator {
+  return page.getByRole('button', { name: new RegExp(`^${listName}`) });
 }

@@ -23,7 +23,7 @@ export const test = baseTest.extend<{ openApp(options?: DeviceOptions): Promise<
     const pageErrors: Error[] = [];
 
     await provideFixture(async ({ path = '/', device, browser: contextOptions } = {}) => {
-      const page = await browser.newPage(contextOptions);
+      const page = await (await browser.newContext(contextOptions)).newPage();
       pages.push(page);
       page.on('pageerror', (error) => pageErrors.push(error));
       // Metro's reload sockets would restart the page in mid-test when PREVIEW_URL is a development server.
@@ -45,7 +45,7 @@ export const test = baseTest.extend<{ openApp(options?: DeviceOptions): Promise<
       return page;
     });
 
-    await Promise.all(pages.map((page) => page.close()));
+    await Promise.all(pages.map((page) => page.context().close()));
     expect(pageErrors).toEqual([]);
   },
 });
