@@ -6,6 +6,7 @@ import { z } from 'zod';
 import { RECORDING_PUBLISHERS, RECORDING_TYPES } from '../../lib/recordings/types';
 import { getErrorMessage } from './errors';
 import { licenseSchema } from './manifest';
+import { normalizeRecordist } from './recordist';
 
 const textSchema = z
   .string({ error: 'is missing' })
@@ -28,7 +29,7 @@ const rowSchema = z.object({
     .string()
     .transform((type) => type.toLowerCase() || 'unspecified')
     .pipe(z.enum(RECORDING_TYPES)),
-  recordist: textSchema.normalize('NFC'),
+  recordist: textSchema.transform(normalizeRecordist),
   licence: licenseSchema,
   source: z.string().toLowerCase().pipe(z.enum(RECORDING_PUBLISHERS)),
   page_url: z.url(),

@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { RECORDING_TYPES, type RecordingType } from '../../lib/recordings/types';
 import { licenseSchema, manifestSchema, type ManifestEntry } from './manifest';
+import { normalizeRecordist } from './recordist';
 import { findSpeciesId, type NamedSpecies } from './speciesNames';
 
 export const candidateSchema = z.object({
@@ -56,7 +57,7 @@ export function selectRecordings(candidates: readonly Candidate[], catalog: read
       type,
       source: candidate.source,
       sourceId: candidate.id_or_title,
-      recordist: candidate.recordist,
+      recordist: normalizeRecordist(candidate.recordist),
       license: candidate.licence,
     })),
   );
