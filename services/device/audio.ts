@@ -29,9 +29,13 @@ export const audioAdapter: AudioAdapter = {
       .then(() => {
         if (!isStopped) player.play();
       })
-      .catch(onError);
+      .catch(() => {
+        if (!isStopped) onError();
+      });
 
     return () => {
+      // A released player throws on every call.
+      if (isStopped) return;
       isStopped = true;
       subscription.remove();
       player.pause();

@@ -17,11 +17,25 @@ export interface LocationAdapter {
   getCurrentFix(): Promise<PositionFix>;
 }
 
+async function getPermissionStatus(): Promise<PermissionStatus> {
+  return (await Location.getForegroundPermissionsAsync()).status;
+}
+
 export const locationAdapter: LocationAdapter = {
-  getPermissionStatus: async () => (await Location.getForegroundPermissionsAsync()).status,
-  requestPermission: async () => (await Location.requestForegroundPermissionsAsync()).status,
+  getPermissionStatus,
+
+  async requestPermission() {
+    // After the user has chosen approximate location, Android answers each request with a dialog for precise location.
+    if ((await getPermissionStatus()) === 'granted') return 'granted';
+    return (await Location.requestForegroundPermissionsAsync()).status;
+  },
+
   async getCurrentFix() {
-    const { coords, timestamp } = await Location.getCurrentPositionAsync({ accuracy: Location.Accuracy.High });
+    const { coords, timestamp } = await Location.getCurrentPositionAsync({
+      accuracy: Location.Accuracy.High,
+      // By default, Android asks to enable network location on each call and rejects on refusal, although GPS works.
+      mayShowUserSettingsDialog: false,
+    });
     return { lat: coords.latitude, lng: coords.longitude, accuracyMeters: coords.accuracy, timestamp };
   },
 };
