@@ -14,11 +14,13 @@ export const BLEED_SCALE = 108 / 72;
 
 const ICON_CROP: Crop = { centerX: 216, centerY: 168, size: 366 };
 const CIRCLE_CROP: Crop = { centerX: 212, centerY: 168, size: 392 };
+/** Hides the renderer's grey contour, which is a halo at this magnification. */
+const CONTOUR_STYLE = '<style>[stroke="#97a1a6"] { display: none }</style>';
 const GRADIENT_STOPS = { light: ['#FFE9A8', '#FFBE45'], dark: ['#FAD08A', '#F0A73E'] };
 
 function drawPortrait({ centerX, centerY, size }: Crop): string {
   const transform = `scale(${ARTWORK_SIZE / size}) translate(${size / 2 - centerX} ${size / 2 - centerY})`;
-  return `<g transform="${transform}">${drawFigure(getBluethroat())}</g>`;
+  return `${CONTOUR_STYLE}<g transform="${transform}">${drawFigure(getBluethroat())}</g>`;
 }
 
 function drawBackground(colorScheme: ColorScheme = 'light'): string {
