@@ -7,6 +7,7 @@ import { fetchAlertSettings, putAlertSettings } from '@/services/api/alerts';
 import { createSignedOutError, type Session } from '@/services/api/Session';
 import { readStoredValue } from '@/services/database/storedValues';
 import type { PermissionStatus } from '@/services/device/location';
+import { serializeRuns } from '@/services/sync/serializeRuns';
 
 import { getLanguage, getSession, updateSessionValue } from './alertSession';
 import type { StoreFactory } from './container';
@@ -88,7 +89,7 @@ export const createAlertSettingsStore: StoreFactory<AlertSettingsState> = (conta
       hasLoadFailed: false,
       permission: null,
 
-      async refreshSettings() {
+      refreshSettings: serializeRuns(async () => {
         const session = getSession(container);
         if (!session) return;
         try {
@@ -96,7 +97,7 @@ export const createAlertSettingsStore: StoreFactory<AlertSettingsState> = (conta
         } catch {
           if (getSession(container) === session) set({ hasLoadFailed: true });
         }
-      },
+      }),
 
       async saveSettings(changes) {
         const session = getSession(container);

@@ -53,9 +53,8 @@ export function NotificationBanners() {
   if (notifications.length === 0) return null;
   return (
     <View role="region" aria-label="Notifications" style={styles.banners}>
-      {notifications.map((notification, index) => (
-        // Counted from the oldest, so that a new banner does not take over another's key.
-        <NotificationBanner key={notifications.length - index} notification={notification} />
+      {notifications.map((notification) => (
+        <NotificationBanner key={notification.payload.alertId} notification={notification} />
       ))}
     </View>
   );
