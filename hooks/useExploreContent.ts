@@ -5,7 +5,7 @@ import type { Site } from '@/lib/catalog/types';
 import { createFind, listFinds } from '@/lib/explore/finds';
 import type { Sighting } from '@/lib/explore/types';
 import { listWithinRadius } from '@/lib/geography';
-import { getSwedishSortKey, compareStrings } from '@/lib/text';
+import { suggestSites } from '@/lib/places/placeSuggestions';
 import { getAllSites } from '@/services/catalog';
 import { createExploreFeedStore } from '@/stores/exploreFeedStore';
 
@@ -24,10 +24,7 @@ export interface ListedSite {
 }
 
 function listFeaturedSites(): ListedSite[] {
-  return getAllSites()
-    .filter((site) => site.isFeatured)
-    .sort((first, second) => compareStrings(getSwedishSortKey(first.name), getSwedishSortKey(second.name)))
-    .map((item) => ({ item, distanceKm: null }));
+  return suggestSites(getAllSites(), null).sites.map((item) => ({ item, distanceKm: null }));
 }
 
 /** The finds and sites of the Explore tab after its filters. Without an area, the sites are the best-known ones. */

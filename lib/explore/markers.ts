@@ -1,6 +1,13 @@
 import type { Coordinates, Site } from '../catalog/types';
 import { createCamera, getCameraOffset, type MapCamera, type Size } from './camera';
-import { type Cluster, type ClusterIndex, getExpansionZoom, listClusterItems, listClusters } from './clusters';
+import {
+  type Cluster,
+  type ClusterId,
+  type ClusterIndex,
+  getExpansionZoom,
+  listClusterItems,
+  listClusters,
+} from './clusters';
 import {
   getCountImage,
   getSiteImage,
@@ -24,7 +31,7 @@ const Z_INDEXES = { sites: 1, userPosition: 3, sightings: 4, highlight: 6, pin: 
 export type MarkerTarget =
   | { kind: 'sighting'; sighting: Sighting }
   | { kind: 'site'; site: Site }
-  | { kind: 'cluster'; layer: MarkerLayer; clusterId: number };
+  | { kind: 'cluster'; layer: MarkerLayer; clusterId: ClusterId };
 
 export interface MapMarker extends Coordinates {
   /** It changes with the image, so that a mounted native marker is never redrawn. */
@@ -119,7 +126,7 @@ export function createPinMarker(position: Coordinates): MapMarker {
 export function expandCluster(
   indexes: MarkerIndexes,
   layer: MarkerLayer,
-  clusterId: number,
+  clusterId: ClusterId,
 ): { zoom: number } | { memberIds: string[] } {
   const zoom = getExpansionZoom(indexes[layer], clusterId);
   if (zoom !== null) return { zoom };
