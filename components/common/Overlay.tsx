@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, StyleSheet } from 'react-native';
 import Modal from 'react-native-modal';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useIsMotionReduced } from '@/hooks/useLayout';
 import { useColors } from '@/hooks/useTheme';
@@ -16,6 +17,7 @@ interface OverlayProps {
 /** The only importer of react-native-modal. The native modal moves the focus in, and back when it closes. */
 export function Overlay({ label, isVisible, position, onClose, children }: OverlayProps) {
   const colors = useColors();
+  const insets = useSafeAreaInsets();
   // The library treats a duration of 0 as its default.
   const durationMs = useIsMotionReduced() ? 1 : 220;
   const isAtBottom = position === 'bottom';
@@ -38,7 +40,11 @@ export function Overlay({ label, isVisible, position, onClose, children }: Overl
       statusBarTranslucent
       style={styles.modal}
     >
-      <KeyboardAvoidingView behavior="padding" style={[styles.content, isAtBottom ? styles.bottom : styles.center]}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        keyboardVerticalOffset={isAtBottom ? -insets.bottom : 0}
+        style={[styles.content, isAtBottom ? styles.bottom : styles.center]}
+      >
         {children}
       </KeyboardAvoidingView>
     </Modal>

@@ -1,4 +1,4 @@
-import { type ReactNode, useMemo } from 'react';
+import { type ReactNode, useEffect, useMemo } from 'react';
 import { I18nextProvider } from 'react-i18next';
 import { useColorScheme } from 'react-native';
 
@@ -15,6 +15,7 @@ export function Appearance({ theme, language, children }: AppearanceProps) {
   const { system } = useAdapters();
   const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const i18n = useMemo(() => createI18n(resolveLanguage(language, system.getLocales())), [language, system]);
+  useEffect(() => system.setColorScheme(theme), [system, theme]);
 
   return (
     <I18nextProvider i18n={i18n}>

@@ -20,6 +20,7 @@ useDevSettings.subscribe(applyFontScale);
 export const devSystemAdapter: SystemAdapter = {
   ...systemAdapter,
   useFontScale: () => useDevSettings((settings) => settings.fontScale),
+  setColorScheme: () => undefined,
   playHaptic: () => undefined,
   openUrl: async (url) => window.open(url, '_blank', 'noopener'),
   // The simulated user allows everything in the system settings, and returns to the app.

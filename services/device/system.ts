@@ -3,7 +3,7 @@ import * as Haptics from 'expo-haptics';
 import * as Linking from 'expo-linking';
 import { getLocales } from 'expo-localization';
 import * as SplashScreen from 'expo-splash-screen';
-import { AccessibilityInfo, useWindowDimensions } from 'react-native';
+import { AccessibilityInfo, Appearance, useWindowDimensions } from 'react-native';
 
 export interface DeviceLocale {
   languageCode: string | null;
@@ -18,6 +18,8 @@ export interface SystemAdapter {
   useFontScale(): number;
   announceMessage(message: string): void;
   playHaptic(kind: 'success' | 'selection'): void;
+  /** Applies the app's theme to native views, such as the keyboard and the date dialog. */
+  setColorScheme(theme: 'system' | 'light' | 'dark'): void;
   hideSplashScreen(): void;
   openUrl(url: string): Promise<unknown>;
   openSettings(): Promise<unknown>;
@@ -37,6 +39,7 @@ export const systemAdapter: SystemAdapter = {
     // Some devices have no haptic engine.
     feedback.catch(() => undefined);
   },
+  setColorScheme: (theme) => Appearance.setColorScheme(theme === 'system' ? 'unspecified' : theme),
   hideSplashScreen: SplashScreen.hide,
   openUrl: Linking.openURL,
   openSettings: Linking.openSettings,

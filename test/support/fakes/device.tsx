@@ -20,6 +20,7 @@ export function createFakeSystem(): SystemAdapter {
     useFontScale: jest.fn(() => 1),
     announceMessage: jest.fn(),
     playHaptic: jest.fn(),
+    setColorScheme: jest.fn(),
     hideSplashScreen: jest.fn(),
     openUrl: jest.fn(async () => undefined),
     openSettings: jest.fn(async () => undefined),
