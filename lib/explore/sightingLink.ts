@@ -1,19 +1,27 @@
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { isCalendarDate } from '../dates';
 import type { Sighting } from './types';
 
 function createDegreesSchema(maxDegrees: number) {
-  return z.string().trim().min(1).transform(Number).pipe(z.number().min(-maxDegrees).max(maxDegrees));
+  return v.pipe(
+    v.string(),
+    v.trim(),
+    v.nonEmpty(),
+    v.transform(Number),
+    v.number(),
+    v.minValue(-maxDegrees),
+    v.maxValue(maxDegrees),
+  );
 }
 
-const sightingParamsSchema = z.object({
-  sightingId: z.string().min(1),
-  speciesId: z.string().min(1),
+const sightingParamsSchema = v.object({
+  sightingId: v.pipe(v.string(), v.nonEmpty()),
+  speciesId: v.pipe(v.string(), v.nonEmpty()),
   lat: createDegreesSchema(90),
   lng: createDegreesSchema(180),
-  observedOn: z.string().refine(isCalendarDate),
-  placeName: z.string().default(''),
+  observedOn: v.pipe(v.string(), v.check(isCalendarDate)),
+  placeName: v.optional(v.string(), ''),
 });
 
 /** Returns the route that opens Explore on `sighting`. It carries the whole sighting, so it needs no feed. */
@@ -24,11 +32,11 @@ export function getSightingHref({ sightingId, speciesId, lat, lng, observedOn, p
 
 /** The inverse of `getSightingHref`. Returns null when a parameter is missing or invalid. */
 export function parseSightingParams(params: unknown): Sighting | null {
-  const result = sightingParamsSchema.safeParse(params);
-  return result.success ? { ...result.data, count: null } : null;
+  const result = v.safeParse(sightingParamsSchema, params);
+  return result.success ? { ...result.output, count: null } : null;
 }
 
 /** Route parameters that remove the sighting from the current route. */
 export const EMPTY_SIGHTING_PARAMS = Object.fromEntries(
-  Object.keys(sightingParamsSchema.shape).map((name) => [name, undefined]),
+  Object.keys(sightingParamsSchema.entries).map((name) => [name, undefined]),
 );

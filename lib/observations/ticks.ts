@@ -62,6 +62,11 @@ export function getEarnedTickKind(observations: readonly Observation[], observat
     : null;
 }
 
+/** The reverse of `compareObservations`. Sorting day by day keeps the time nearly linear in a long history. */
 export function sortNewestFirst(observations: readonly Observation[]): Observation[] {
-  return [...observations].sort((first, second) => compareObservations(second, first));
+  const days = groupItems(observations, ({ observedOn }) => observedOn ?? '');
+  return [...days.keys()]
+    .sort()
+    .flatMap((date) => days.get(date)?.sort(compareObservations) ?? [])
+    .reverse();
 }
