@@ -57,3 +57,8 @@ export function formatDuration(seconds: number): string {
   const wholeSeconds = Math.round(seconds);
   return `${Math.floor(wholeSeconds / 60)}:${String(wholeSeconds % 60).padStart(2, '0')}`;
 }
+
+/** Formats the time of day in the device's time zone as `HH:mm`. */
+export function formatTime(instant: Date | number | string): string {
+  return format(instant, 'HH:mm');
+}

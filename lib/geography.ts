@@ -40,3 +40,8 @@ export function hasCoordinates<Item extends { lat: number | null; lng: number | 
 ): item is Item & Coordinates {
   return item.lat !== null && item.lng !== null;
 }
+
+/** A fix with a larger error comes from the system's "approximate location" permission or from cell towers. */
+export function isApproximateAccuracy(accuracyMeters: number): boolean {
+  return accuracyMeters > 1000;
+}
