@@ -14,6 +14,13 @@ describe('plumage data', () => {
     expect(keys.filter((key, index) => keys.indexOf(key) !== index)).toEqual([]);
   });
 
+  it('has a figure for every species of the catalogue', () => {
+    const illustratedIds = new Set(figures.map(({ speciesId }) => speciesId));
+    const catalogIds = readSpeciesCatalog().map(({ id }) => id);
+
+    expect(catalogIds.filter((id) => !illustratedIds.has(id))).toEqual([]);
+  });
+
   it('names only species of the catalogue', () => {
     const speciesIds = new Set(readSpeciesCatalog().map(({ id }) => id));
 

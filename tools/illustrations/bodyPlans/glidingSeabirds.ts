@@ -1,12 +1,6 @@
-import { parsePoints, rotate } from '../core/geometry';
+import { mapPointList, rotate } from '../core/geometry';
 import type { BodyPlan, Point, PointList, SpreadWing } from '../core/types';
-
-/** Coordinates have x along the body axis and y along the wingspan, with the origin at the body centre. */
-interface GlidingShape {
-  wing: Omit<SpreadWing, 'layer'>;
-  tail: Pick<BodyPlan['tail'], 'width' | 'tipWidth' | 'shape'> & { tipX: number };
-  head?: Partial<BodyPlan['head']>;
-}
+import type { FlightShape } from './soaring';
 
 const BODY_AXIS_DEGREES = 42;
 /** Foreshortening of the lower wing. */
@@ -15,18 +9,11 @@ const LOWER_WING_SCALE = 0.72;
 const rotateToPlan = (point: Point) => rotate(point, BODY_AXIS_DEGREES);
 
 function transformPoints(points: PointList, transformY = (y: number) => y): PointList {
-  return parsePoints(points)
-    .map(({ point: [x, y], landmark }) => {
-      const coordinates = rotateToPlan([x, transformY(y)])
-        .map(Math.round)
-        .join(',');
-      return landmark ? `${landmark}:${coordinates}` : coordinates;
-    })
-    .join(' ');
+  return mapPointList(points, ([x, y]) => rotateToPlan([x, transformY(y)]));
 }
 
 /** Creates the plan of a banking bird whose body is in profile and whose wings both show `wing.surface`. */
-function createGlidingPlan({ wing, tail: { tipX, ...tail }, head }: GlidingShape): BodyPlan {
+function createGlidingPlan({ wing, tail: { tipX, ...tail }, head }: FlightShape): BodyPlan {
   const isFromBelow = wing.surface === 'under';
   const nearRootOffset = isFromBelow ? 16 : -14;
   const createWing = (spanScale: number, isNear: boolean): SpreadWing => {
@@ -48,7 +35,7 @@ function createGlidingPlan({ wing, tail: { tipX, ...tail }, head }: GlidingShape
   };
 }
 
-const shearwaterShape: GlidingShape = {
+const shearwaterShape: FlightShape = {
   wing: {
     leadingEdge: '-78,10 -88,130 wrist:-94,260 -56,410 30,570',
     trailingEdge: '66,10 52,130 wrist:42,270 44,420 30,570',

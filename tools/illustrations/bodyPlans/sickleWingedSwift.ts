@@ -1,6 +1,6 @@
-import { createSoaringPlan, type SoaringShape } from './soaring';
+import { createSoaringPlan, type FlightShape } from './soaring';
 
-const shape: SoaringShape = {
+const shape: FlightShape = {
   wing: {
     leadingEdge: '-84,20 wrist:-112,110 -66,250 30,400 150,530',
     trailingEdge: '50,20 wrist:14,125 32,250 82,390 150,530',

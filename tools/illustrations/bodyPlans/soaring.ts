@@ -1,8 +1,8 @@
-import { parsePoints, rotate } from '../core/geometry';
+import { mapPointList, rotate } from '../core/geometry';
 import type { BodyPlan, Point, PointList, SpreadWing } from '../core/types';
 
 /** Coordinates have x along the body axis and y along the wingspan, with the origin at the body centre. */
-export interface SoaringShape {
+export interface FlightShape {
   wing: Omit<SpreadWing, 'layer'>;
   tail: Pick<BodyPlan['tail'], 'width' | 'tipWidth' | 'shape'> & { tipX: number };
   head?: Partial<BodyPlan['head']>;
@@ -14,18 +14,11 @@ const HEAD_TILT_DEGREES = 30;
 const rotateToPlan = (point: Point) => rotate(point, BODY_AXIS_DEGREES);
 
 function transformPoints(points: PointList, spanSign = 1): PointList {
-  return parsePoints(points)
-    .map(({ point: [x, y], landmark }) => {
-      const coordinates = rotateToPlan([x, y * spanSign])
-        .map(Math.round)
-        .join(',');
-      return landmark ? `${landmark}:${coordinates}` : coordinates;
-    })
-    .join(' ');
+  return mapPointList(points, ([x, y]) => rotateToPlan([x, y * spanSign]));
 }
 
 /** Creates the plan of a bird seen from below or above, with `wing` mirrored across the body axis. */
-export function createSoaringPlan({ wing, tail: { tipX, ...tail }, head }: SoaringShape): BodyPlan {
+export function createSoaringPlan({ wing, tail: { tipX, ...tail }, head }: FlightShape): BodyPlan {
   return {
     head: { center: rotateToPlan([-146, 4]), radius: 44, profile: 'raptor', tilt: HEAD_TILT_DEGREES, ...head },
     dorsal: transformPoints('nape:-116,-34 hindneck:-78,-44 mantle:-20,-54 back:45,-50 rump:105,-37 uppertail:160,-22'),

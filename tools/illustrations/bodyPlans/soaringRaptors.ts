@@ -1,6 +1,6 @@
-import { createSoaringPlan, type SoaringShape } from './soaring';
+import { createSoaringPlan, type FlightShape } from './soaring';
 
-const kiteWing: SoaringShape['wing'] = {
+const kiteWing: FlightShape['wing'] = {
   leadingEdge: '-72,20 -88,120 wrist:-118,240 -94,370 -40,490',
   trailingEdge: '96,20 92,130 wrist:74,290 66,400 26,464 -40,490',
   surface: 'under',

@@ -51,7 +51,7 @@ export function parsePoints(list: PointList): ControlPoint[] {
     .trim()
     .split(/\s+/)
     .map((token) => {
-      const match = /^(?:(\w+):)?(-?\d*\.?\d+),(-?\d*\.?\d+)(!)?$/.exec(token);
+      const match = /^(?:(\w+):)?(-?\d*\.?\d+(?:e[+-]?\d+)?),(-?\d*\.?\d+(?:e[+-]?\d+)?)(!)?$/i.exec(token);
       if (!match) throw new Error(`Invalid point "${token}" in "${list}"`);
       return { point: [Number(match[2]), Number(match[3])], isCorner: match[4] === '!', landmark: match[1] };
     });
@@ -151,4 +151,14 @@ export function containsPoint(polygon: Point[], [x, y]: Point): boolean {
     previous = current;
   }
   return isInside;
+}
+
+/** Applies `transform` to each point of `list` and rounds the result. Landmarks and corners are kept. */
+export function mapPointList(list: PointList, transform: (point: Point) => Point): PointList {
+  return parsePoints(list)
+    .map(({ point, landmark, isCorner }) => {
+      const coordinates = transform(point).map(Math.round).join(',');
+      return `${landmark ? `${landmark}:` : ''}${coordinates}${isCorner ? '!' : ''}`;
+    })
+    .join(' ');
 }

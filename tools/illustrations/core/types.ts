@@ -218,3 +218,5 @@ export interface Figure {
   facialDisc?: { color: Color; rim: Color; brows?: Color; rings?: Color; size?: number };
   marks?: Mark[];
 }
+/** A figure without its key, shared by related species or plumages. */
+export type FigureBase = Omit<Figure, 'speciesId' | 'plumage'>;

@@ -1,7 +1,7 @@
 import { eagle } from '../bodyPlans/eagle';
 import { soaringBuzzard, soaringEagle } from '../bodyPlans/soaringRaptors';
 import type { Bill, Figure } from '../core/types';
-import { RAPTOR_YELLOW, createHookedBill, createTuckedFeet } from '../raptorParts';
+import { createHookedBill, createTuckedFeet, RAPTOR_YELLOW } from './shared/raptors';
 
 const seaEagleBill: Bill = { shape: 'hooked', length: 0.95, depth: 0.74, color: '#ebc84f', cere: '#efd677' };
 

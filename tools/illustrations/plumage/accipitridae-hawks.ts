@@ -1,7 +1,7 @@
 import { harrierInFlight, narrowWingedHarrierInFlight } from '../bodyPlans/harrierInFlight';
 import { hawk } from '../bodyPlans/hawk';
 import type { Figure } from '../core/types';
-import { RAPTOR_YELLOW, createHookedBill } from '../raptorParts';
+import { createHookedBill, RAPTOR_YELLOW } from './shared/raptors';
 
 const sparrowhawk: Figure = {
   speciesId: 'accipiter-nisus',

@@ -2,7 +2,7 @@ import { buzzard } from '../bodyPlans/buzzard';
 import { falcon } from '../bodyPlans/falcon';
 import { soaringBuzzard, soaringKite } from '../bodyPlans/soaringRaptors';
 import type { Figure } from '../core/types';
-import { RAPTOR_YELLOW, createCarpalPatch, createHookedBill, createTuckedFeet } from '../raptorParts';
+import { createCarpalPatch, createHookedBill, createTuckedFeet, RAPTOR_YELLOW } from './shared/raptors';
 
 const commonBuzzard: Figure = {
   speciesId: 'buteo-buteo',

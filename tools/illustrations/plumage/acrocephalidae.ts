@@ -2,15 +2,10 @@ import { hippolaisWarbler } from '../bodyPlans/hippolaisWarbler';
 import { leafWarbler } from '../bodyPlans/leafWarbler';
 import { reedWarbler } from '../bodyPlans/reedWarbler';
 import type { Figure } from '../core/types';
-import { createHeadPatch, createHeadStripe } from '../passerineParts';
-import {
-  createBodyStreaks,
-  createFringedWing,
-  createPlainUpperparts,
-  createStreaks,
-  createSupercilium,
-  createWarblerBill,
-} from '../songbirdParts';
+import { createWarblerBill } from './shared/bills';
+import { head } from './shared/marks';
+import { createBoldStreaks, softenEdge } from './shared/paints';
+import { createBodyStreaks, createFringedWing, createPlainUpperparts, createSupercilium } from './shared/songbirds';
 
 const WHITE = '#faf7ee';
 const BASE = {
@@ -36,7 +31,7 @@ export const figures: Figure[] = [
       secondaries: { color: '#a5a680', edge: '#f8f5d2', edgeWidth: 3.2 },
       tertials: { color: '#505342', edge: '#e9e7c0', edgeWidth: 2.8 },
     },
-    marks: [createHeadPatch('-1.15,-0.14! -0.5,-0.34 -0.1,-0.28! -0.4,0.1 -1.1,0.2!', '#eadf76', 'soft')],
+    marks: [head.fillPolygon('-1.15,-0.14! -0.5,-0.34 -0.1,-0.28! -0.4,0.1 -1.1,0.2!', softenEdge('#eadf76'))],
   },
   {
     ...HIPPOLAIS_BASE,
@@ -48,7 +43,7 @@ export const figures: Figure[] = [
     legs: { color: '#93806c' },
     underparts: '#f1e074',
     regions: { breast: '#f2d954' },
-    marks: [createHeadPatch('-1.15,-0.14! -0.5,-0.32 -0.2,-0.26! -0.4,0.1 -1.1,0.2!', '#ebd960', 'soft')],
+    marks: [head.fillPolygon('-1.15,-0.14! -0.5,-0.32 -0.2,-0.26! -0.4,0.1 -1.1,0.2!', softenEdge('#ebd960'))],
   },
   {
     ...HIPPOLAIS_BASE,
@@ -119,7 +114,7 @@ export const figures: Figure[] = [
       breast: '#eedfba',
       throat: WHITE_THROAT,
       earCoverts: '#a3855a',
-      crown: createStreaks('#66523a', '#241d17', 0.55, 1.7),
+      crown: createBoldStreaks('#66523a', '#241d17', 0.55, 1.7),
       lateralCrownStripe: '#2b221b',
       eyeStripe: '#4c3b29',
     },
@@ -137,8 +132,8 @@ export const figures: Figure[] = [
     upperparts: '#d1ae68',
     underparts: '#f3e8c8',
     regions: {
-      mantle: createStreaks('#d8b76e', '#1f1a16', 1.7, 2),
-      rump: createStreaks('#c9984f', '#30261c', 0.9),
+      mantle: createBoldStreaks('#d8b76e', '#1f1a16', 1.7, 2),
+      rump: createBoldStreaks('#c9984f', '#30261c', 0.9),
       flanks: '#e8cf94',
       throat: WHITE_THROAT,
       earCoverts: '#b8985f',
@@ -149,7 +144,7 @@ export const figures: Figure[] = [
     tail: { color: '#4e3e2a', edge: '#c5a364' },
     marks: [
       createSupercilium('#f4e2ac', 0.85, 0.25),
-      createHeadStripe('-0.3,-0.13 0.2,-0.11 0.7,0.02', 0.14, '#5a452c'),
+      head.drawStroke('-0.3,-0.13 0.2,-0.11 0.7,0.02', 0.14, '#5a452c'),
       createBodyStreaks([2, 0.55, 4.4, 0.8], '#4a3a28', 0.8, 0.6),
     ],
   },
@@ -163,7 +158,7 @@ export const figures: Figure[] = [
     upperparts: '#915c34',
     underparts: '#f4ebdb',
     regions: {
-      mantle: createStreaks('#915c34', '#2a2019', 1.2, 1.4),
+      mantle: createBoldStreaks('#915c34', '#2a2019', 1.2, 1.4),
       flanks: '#cb975f',
       breast: '#e6cba4',
       throat: '#fdfcf8',
@@ -174,7 +169,7 @@ export const figures: Figure[] = [
     },
     wing: createFringedWing('#352820', '#a66e40', '#885732', 3),
     tail: { color: '#523826', edge: '#885732' },
-    marks: [createHeadStripe('-1.04,-0.1 -0.5,-0.33 0.15,-0.36 0.72,-0.24', [0.05, 0.15, 0.24, 0.27], '#fdfcf8')],
+    marks: [head.drawStroke('-1.04,-0.1 -0.5,-0.33 0.15,-0.36 0.72,-0.24', [0.05, 0.15, 0.24, 0.27], '#fdfcf8')],
   },
   {
     ...BASE,
@@ -250,7 +245,7 @@ export const figures: Figure[] = [
         box: [1.4, 0.7, 2.3, 0.98],
         pattern: { kind: 'streaks', color: '#9a8c74', size: 0.8, weight: 0.7, opacity: 0.5 },
       },
-      createHeadStripe('-1.1,0.07 -0.92,0.11 -0.76,0.16', 0.07, '#d9602c'),
+      head.drawStroke('-1.1,0.07 -0.92,0.11 -0.76,0.16', 0.07, '#d9602c'),
     ],
   },
 ];

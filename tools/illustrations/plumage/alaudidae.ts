@@ -1,13 +1,9 @@
 import { lark } from '../bodyPlans/lark';
 import type { Bill, Color, Figure, Mark, WingPlumage } from '../core/types';
-import { createHeadPatch, createHeadStripe } from '../passerineParts';
-import {
-  createBodyStreaks,
-  createFringedWing,
-  createStreaks,
-  createSupercilium,
-  createWarblerBill,
-} from '../songbirdParts';
+import { createWarblerBill } from './shared/bills';
+import { head } from './shared/marks';
+import { createBoldStreaks } from './shared/paints';
+import { createBodyStreaks, createFringedWing, createSupercilium } from './shared/songbirds';
 
 const WHITE = '#f9f6ee';
 const BLACK = '#1e1b1b';
@@ -21,10 +17,16 @@ const BASE = {
 } satisfies Partial<Figure>;
 const HEAVY_BILL: Bill = { shape: 'stout', length: 0.68, depth: 0.46, color: '#8a7656', lowerColor: '#e0c488' };
 const PALE_EYE_RING = { ring: '#f1e8d2' };
-const CHEEK_BORDER = createHeadStripe('0.66,-0.12 0.68,0.34 0.2,0.66 -0.4,0.48 -0.85,0.2', 0.16, '#eadfc4');
+const CHEEK_BORDER = head.drawStroke('0.66,-0.12 0.68,0.34 0.2,0.66 -0.4,0.48 -0.85,0.2', 0.16, '#eadfc4');
 
 function createCrest(polygon: string, color: Color, streakColor: Color): Mark {
-  return { frame: 'head', layer: 'front', polygon, edge: 'feathered', ...createStreaks(color, streakColor, 0.5, 1.6) };
+  return {
+    frame: 'head',
+    layer: 'front',
+    polygon,
+    edge: 'feathered',
+    ...createBoldStreaks(color, streakColor, 0.5, 1.6),
+  };
 }
 
 function createLarkWing(center: Color, edge: Color): WingPlumage {
@@ -36,12 +38,12 @@ function createLarkWing(center: Color, edge: Color): WingPlumage {
   };
 }
 
-function createStreakedRegions(color: Color, streakColor: Color, earColor: Color): Figure['regions'] {
+function createLarkRegions(color: Color, streakColor: Color, earColor: Color): Figure['regions'] {
   return {
-    mantle: createStreaks(color, streakColor, 1.25, 1.8),
-    hindneck: createStreaks(color, streakColor, 0.55, 1),
-    crown: createStreaks(color, streakColor, 0.55, 1.6),
-    earCoverts: createStreaks(earColor, streakColor, 0.4, 0.6),
+    mantle: createBoldStreaks(color, streakColor, 1.25, 1.8),
+    hindneck: createBoldStreaks(color, streakColor, 0.55, 1),
+    crown: createBoldStreaks(color, streakColor, 0.55, 1.6),
+    earCoverts: createBoldStreaks(earColor, streakColor, 0.4, 0.6),
   };
 }
 
@@ -52,7 +54,7 @@ export const figures: Figure[] = [
     bill: createWarblerBill(0.56, 0.29, '#d9c298'),
     eye: PALE_EYE_RING,
     upperparts: '#ab8f63',
-    regions: { ...createStreakedRegions('#ab8f63', DARK_BROWN, '#ab8c60'), breast: '#e3cc9e', flanks: '#e3d2ae' },
+    regions: { ...createLarkRegions('#ab8f63', DARK_BROWN, '#ab8c60'), breast: '#e3cc9e', flanks: '#e3d2ae' },
     wing: {
       ...createLarkWing('#4f3d2b', '#c0a575'),
       secondaries: { color: '#5a4733', edge: '#b89c6c', tip: WHITE, tipLength: 0.08 },
@@ -76,7 +78,7 @@ export const figures: Figure[] = [
     bill: createWarblerBill(0.55, 0.21, '#d3b598'),
     upperparts: '#b08f5c',
     regions: {
-      ...createStreakedRegions('#b08f5c', '#2b2119', '#b06f3c'),
+      ...createLarkRegions('#b08f5c', '#2b2119', '#b06f3c'),
       breast: '#eddfbe',
       eyeStripe: '#58402b',
       moustachial: '#58402b',
@@ -89,7 +91,7 @@ export const figures: Figure[] = [
     tail: { color: '#3c2f24', edge: '#8a7350', tip: WHITE, tipLength: 0.1 },
     marks: [
       CHEEK_BORDER,
-      createHeadStripe('-1.02,-0.12 -0.45,-0.37 0.3,-0.33 1.2,0.06', [0.1, 0.22, 0.24, 0.18], '#faf3de'),
+      head.drawStroke('-1.02,-0.12 -0.45,-0.37 0.3,-0.33 1.2,0.06', [0.1, 0.22, 0.24, 0.18], '#faf3de'),
       createBodyStreaks([1.5, 0.52, 2.8, 0.98], '#261d17', 0.8, 1.4),
     ],
   },
@@ -102,7 +104,7 @@ export const figures: Figure[] = [
     eye: PALE_EYE_RING,
     upperparts: '#a39075',
     underparts: '#e9dfca',
-    regions: { ...createStreakedRegions('#a39075', '#685744', '#a08a6c'), breast: '#dbc9a8', malar: '#574635' },
+    regions: { ...createLarkRegions('#a39075', '#685744', '#a08a6c'), breast: '#dbc9a8', malar: '#574635' },
     wing: createLarkWing('#6d5b47', '#b5a285'),
     tail: { color: '#4e4032', edge: '#93805f', outer: '#c8955c', outerCount: 2 },
     marks: [
@@ -123,15 +125,15 @@ export const figures: Figure[] = [
     legs: { color: '#26252a' },
     upperparts: '#b39883',
     underparts: '#f7f4ee',
-    regions: { mantle: createStreaks('#a8917b', '#6a5644', 1.2), flanks: '#d8bca6', hindneck: '#bf9c88' },
+    regions: { mantle: createBoldStreaks('#a8917b', '#6a5644', 1.2), flanks: '#d8bca6', hindneck: '#bf9c88' },
     wing: { ...createLarkWing('#6c5947', '#c0a891'), lesserCoverts: '#b89580' },
     marks: [
-      createHeadPatch('-1.3,-0.6! -0.4,-0.5 0.4,-0.36 0.68,0.15 0.36,0.8 -0.3,1.16 -1.3,1.2!', '#f4dc58'),
-      createHeadPatch('-1.15,-0.08! -0.36,-0.22 -0.04,0.1 0.14,0.66! -0.24,0.52 -0.56,0.16 -1.1,0.13!', BLACK),
+      head.fillPolygon('-1.3,-0.6! -0.4,-0.5 0.4,-0.36 0.68,0.15 0.36,0.8 -0.3,1.16 -1.3,1.2!', '#f4dc58'),
+      head.fillPolygon('-1.15,-0.08! -0.36,-0.22 -0.04,0.1 0.14,0.66! -0.24,0.52 -0.56,0.16 -1.1,0.13!', BLACK),
       { frame: 'body', polygon: '1.5,1.1! 1.5,0.8 1.56,0.52! 1.95,0.68 2.25,1.1!', color: BLACK },
-      createHeadStripe('-0.76,-0.56 -0.3,-0.6 0.3,-0.54', [0.26, 0.24, 0.12], BLACK),
-      { ...createHeadStripe('0,-0.56 0.42,-0.66 0.76,-1.14', [0.16, 0.16, 0.01], BLACK), layer: 'front' },
-      { ...createHeadStripe('-0.2,-0.7 0.14,-0.88 0.36,-1.22', [0.15, 0.13, 0.01], BLACK), layer: 'behind' },
+      head.drawStroke('-0.76,-0.56 -0.3,-0.6 0.3,-0.54', [0.26, 0.24, 0.12], BLACK),
+      { ...head.drawStroke('0,-0.56 0.42,-0.66 0.76,-1.14', [0.16, 0.16, 0.01], BLACK), layer: 'front' },
+      { ...head.drawStroke('-0.2,-0.7 0.14,-0.88 0.36,-1.22', [0.15, 0.13, 0.01], BLACK), layer: 'behind' },
     ],
   },
   {
@@ -142,7 +144,7 @@ export const figures: Figure[] = [
     proportions: { wingProjection: 0.28, wingLength: 1.05 },
     upperparts: '#a68e6e',
     underparts: WHITE,
-    regions: { ...createStreakedRegions('#a68e6e', DARK_BROWN, '#c48e5c'), crown: '#b96c36' },
+    regions: { ...createLarkRegions('#a68e6e', DARK_BROWN, '#c48e5c'), crown: '#b96c36' },
     wing: {
       ...createLarkWing('#463729', '#c2a67c'),
       lesserCoverts: '#b96c36',
@@ -161,8 +163,8 @@ export const figures: Figure[] = [
     eye: PALE_EYE_RING,
     upperparts: '#c4aa80',
     regions: {
-      ...createStreakedRegions('#c4aa80', '#6a543c', '#bea073'),
-      crown: createStreaks('#bf8d58', '#6a4a2e', 0.5),
+      ...createLarkRegions('#c4aa80', '#6a543c', '#bea073'),
+      crown: createBoldStreaks('#bf8d58', '#6a4a2e', 0.5),
       breast: '#eee0c2',
       eyeStripe: '#8f7450',
     },
@@ -184,7 +186,7 @@ export const figures: Figure[] = [
     bill: { shape: 'conical', length: 0.38, depth: 0.34, color: '#a89a80', lowerColor: '#dbd0b4' },
     eye: PALE_EYE_RING,
     upperparts: '#b5a690',
-    regions: createStreakedRegions('#b5a690', '#62533f', '#b3a187'),
+    regions: createLarkRegions('#b5a690', '#62533f', '#b3a187'),
     wing: createLarkWing('#6c5e4c', '#c9bba2'),
     marks: [
       CHEEK_BORDER,
@@ -200,7 +202,7 @@ export const figures: Figure[] = [
     bill: HEAVY_BILL,
     eye: PALE_EYE_RING,
     upperparts: '#a08c6c',
-    regions: { ...createStreakedRegions('#a08c6c', DARK_BROWN, '#9b825e'), breast: '#ebdfc4' },
+    regions: { ...createLarkRegions('#a08c6c', DARK_BROWN, '#9b825e'), breast: '#ebdfc4' },
     wing: {
       ...createLarkWing('#4d3f30', '#bba57f'),
       secondaries: { color: '#342b24', edge: '#8a7758', tip: '#ffffff', tipLength: 0.2 },
@@ -220,7 +222,7 @@ export const figures: Figure[] = [
     bill: { ...HEAVY_BILL, length: 0.75, depth: 0.42 },
     upperparts: '#b39a76',
     regions: {
-      ...createStreakedRegions('#b39a76', '#4c3b2a', '#b07f4e'),
+      ...createLarkRegions('#b39a76', '#4c3b2a', '#b07f4e'),
       breast: '#e9d7b6',
       eyeStripe: DARK_BROWN,
       moustachial: '#5d4831',

@@ -1,18 +1,8 @@
 import { auklet, guillemot, standingAuk, swimmingAuk } from '../bodyPlans/auk';
 import { puffin } from '../bodyPlans/puffin';
 import type { BillOutline, Figure, Mark, WingPlumage } from '../core/types';
-import {
-  bill,
-  BLACK,
-  body,
-  createPattern,
-  head,
-  headFront,
-  planFront,
-  sharpenEdge,
-  softenEdge,
-  WHITE,
-} from './shared/waterbirdMarks';
+import { bill, body, head, headFront, planFront } from './shared/marks';
+import { BLACK, createPattern, sharpenEdge, softenEdge, WHITE } from './shared/paints';
 
 const MURRE_BROWN = '#40342e';
 const DARK_LEGS = { color: '#2a2727' };
@@ -44,7 +34,7 @@ const SECONDARY_BAR: Mark = {
 };
 
 /** Returns a dark head and neck whose lower border meets the foreneck at body-frame `foreneckX`. */
-const createHood = (color: string, foreneckX: number) =>
+const createAukHood = (color: string, foreneckX: number) =>
   body.fillPolygon(`-1,-1! 2.4,-1! 2.4,0.45! 1.95,0.6 ${foreneckX},0.94 ${foreneckX},1.2! -1,1.2!`, color);
 const WINTER_CHEEK = head.fillPolygon('-1.3,0.2! -0.6,0.16 0,0 0.5,-0.2 0.84,0.1 0.7,0.7 0.4,1.4! -1.3,1.4!', WHITE);
 
@@ -59,7 +49,7 @@ const commonMurre: Figure = {
   wing: createAukWing(MURRE_BROWN),
   tail: MURRE_BROWN,
   marks: [
-    createHood(MURRE_BROWN, 1.7),
+    createAukHood(MURRE_BROWN, 1.7),
     body.fillBox([3.3, 0.5, 4.9, 0.7], createPattern(undefined, 'streaks', MURRE_BROWN, { density: 0.7 })),
     SECONDARY_BAR,
     head.drawStroke('-0.22,-0.13 0.2,-0.02 0.6,0.26', [0.05, 0.04, 0.01], sharpenEdge(WHITE)),
@@ -81,7 +71,7 @@ const razorbill: Figure = {
   wing: createAukWing('#1d1e22'),
   tail: BLACK,
   marks: [
-    createHood(BLACK, 1.5),
+    createAukHood(BLACK, 1.5),
     head.drawStroke('-1.14,-0.22 -0.8,-0.24 -0.46,-0.2', [0.06, 0.055, 0.03], sharpenEdge(WHITE)),
     RAZORBILL_BAND,
     SECONDARY_BAR,
@@ -152,7 +142,7 @@ export const figures: Figure[] = [
     wing: createAukWing('#1f1e21'),
     tail: BLACK,
     marks: [
-      createHood('#252123', 1.3),
+      createAukHood('#252123', 1.3),
       SECONDARY_BAR,
       { frame: 'bill', layer: 'front', stroke: '-0.5,0.2 0,0.04 0.5,0', width: 6, color: WHITE },
     ],
@@ -178,7 +168,7 @@ export const figures: Figure[] = [
     wing: createAukWing('#232124'),
     tail: BLACK,
     marks: [
-      createHood('#26201f', 1.35),
+      createAukHood('#26201f', 1.35),
       head.fillEllipse([-0.78, -0.18, 0.25, 0.2, -20], sharpenEdge(WHITE)),
       SECONDARY_BAR,
       ...[0.5, 0.6, 0.7, 0.8].map((x) => bill.drawStroke(`${x - 0.05},-0.6 ${x},0 ${x - 0.03},0.55`, 2.4, '#cfcdc6')),
@@ -200,7 +190,7 @@ export const figures: Figure[] = [
     wing: { all: '#1f1d1f', scapulars: { color: '#2c2c30', tip: WHITE, tipLength: 0.22 } },
   },
   littleAuk,
-  { ...littleAuk, plumage: 'summer', marks: [createHood('#201c1d', 2.15), SECONDARY_BAR, ...SCAPULAR_STREAKS] },
+  { ...littleAuk, plumage: 'summer', marks: [createAukHood('#201c1d', 2.15), SECONDARY_BAR, ...SCAPULAR_STREAKS] },
   {
     speciesId: 'aethia-psittacula',
     plumage: 'summer',
@@ -225,7 +215,7 @@ export const figures: Figure[] = [
     wing: { all: '#2b2b30', scapulars: '#2b2b30' },
     tail: BLACK,
     marks: [
-      createHood('#303036', 2),
+      createAukHood('#303036', 2),
       headFront.drawStroke('-0.22,-0.06 0.3,0.14 0.86,0.62', [0.07, 0.06, 0.01], WHITE),
     ],
   },
@@ -241,7 +231,7 @@ export const figures: Figure[] = [
     wing: { all: '#1d1e22', scapulars: '#1d1e22' },
     tail: BLACK,
     marks: [
-      createHood(BLACK, 1.85),
+      createAukHood(BLACK, 1.85),
       head.fillPolygon(
         '-1.2,-0.36! -0.6,-0.58 0.1,-0.54 0.72,-0.2 0.5,0.42 -0.2,0.76 -0.7,0.72 -1.2,0.6!',
         sharpenEdge('#f0f0ee'),

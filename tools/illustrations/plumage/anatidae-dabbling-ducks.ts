@@ -1,34 +1,20 @@
 import { dabblingDuck } from '../bodyPlans/dabblingDuck';
+import { sampleRange } from '../core/geometry';
 import type { Bill, Figure, WingPlumage } from '../core/types';
+import { createDuckBill } from './shared/bills';
 import {
-  DABBLING_FLANK,
   createBreast,
-  createDuckBill,
   createFlank,
   createHood,
   createMottledPlumage,
   createScapularPlumes,
   createSpeculum,
   createStern,
-  vermiculate,
-} from './shared/duckMarks';
-import {
-  BLACK,
-  WHITE,
-  bill,
-  body,
-  createPattern,
-  createSeries,
-  diffuseEdge,
-  head,
-  headBehind,
-  headFront,
-  overrideHead,
-  plan,
-  planBehind,
-  planFront,
-  softenEdge,
-} from './shared/waterbirdMarks';
+  DABBLING_FLANK,
+} from './shared/ducks';
+import { bill, body, head, headBehind, headFront, plan, planBehind, planFront } from './shared/marks';
+import { BLACK, createPattern, createVermiculation, diffuseEdge, softenEdge, WHITE } from './shared/paints';
+import { overrideHead } from './shared/planOverrides';
 
 const DRAKE = { plumage: 'male', plan: dabblingDuck, upperparts: '#a9a9a6', underparts: '#c2c2bf' } as const;
 const ROUND_HEADED_PLAN = overrideHead(dabblingDuck, {
@@ -86,7 +72,7 @@ export const figures: Figure[] = [
       head.fillEllipse([0.1, 0.15, 0.55, 0.32], diffuseEdge('#1f8a56')),
       createStern(WHITE),
       plan.fillPolygon('720,340! 900,340! 900,520! 716,520! 738,440', BLACK),
-      ...createFlank(DABBLING_FLANK, vermiculate('#d6d6d2', '#7e7e7c')),
+      ...createFlank(DABBLING_FLANK, createVermiculation('#d6d6d2', '#7e7e7c')),
       planBehind.drawStroke('780,396 814,374 816,350 798,346 796,360', [14, 10, 7, 2], BLACK),
     ],
   },
@@ -132,7 +118,7 @@ export const figures: Figure[] = [
       body.drawStroke('1.7,0.5 1.35,0.3 1,0.2 0.82,0.17', [50, 20, 9, 2], WHITE),
       createStern('#f1e2b0'),
       plan.fillPolygon('750,340! 900,340! 900,520! 730,520! 756,440', BLACK),
-      ...createFlank(DABBLING_FLANK, vermiculate('#c4c5c4')),
+      ...createFlank(DABBLING_FLANK, createVermiculation('#c4c5c4')),
       ...createScapularPlumes('#e6e1d0', BLACK),
       planFront.drawStroke('800,400 900,356 1010,280', [20, 12, 7, 1], BLACK),
       bill.drawStroke('0.05,0.12 0.45,0.24 0.88,0.4', [16, 13, 6], '#9fb4cc'),
@@ -202,8 +188,8 @@ export const figures: Figure[] = [
       head.fillEllipse([-0.92, -0.3, 0.08, 0.1], WHITE),
       createStern(BLACK),
       plan.fillEllipse([770, 440, 38, 22, -30], '#f0dfa4'),
-      ...createFlank(DABBLING_FLANK, vermiculate('#c9cac8')),
-      ...createSeries(
+      ...createFlank(DABBLING_FLANK, createVermiculation('#c9cac8')),
+      ...sampleRange(
         5,
         (t) => `${600 - 30 * t},${336 + 20 * t} ${730 - 60 * t},${358 + 20 * t} ${800 - 100 * t},${460 + 14 * t}`,
       ).flatMap((shaft) => [planFront.drawStroke(shaft, 17, '#e2e2de'), planFront.drawStroke(shaft, 10, BLACK)]),
@@ -230,7 +216,7 @@ export const figures: Figure[] = [
       createHood({ ...createPattern('#b0a590', 'spots', '#5b5042', { size: 0.28, opacity: 0.6 }), edge: 'soft' }),
       head.fillEllipse([0, -0.8, 1.1, 0.55], softenEdge('#74644f', 0.85)),
       createStern(BLACK),
-      ...createFlank(DABBLING_FLANK, vermiculate('#9c9b98', '#38383a', 0.55)),
+      ...createFlank(DABBLING_FLANK, createVermiculation('#9c9b98', '#38383a', 0.55)),
     ],
   },
   {
@@ -259,7 +245,7 @@ export const figures: Figure[] = [
       createHood('#9e4522'),
       head.fillPolygon('-1.3,-0.1! -0.86,-0.2 -0.5,-0.56 0,-0.74 0.3,-1.1! -1.3,-1.1!', '#f3d992'),
       ...WIGEON_STERN,
-      ...createFlank(DABBLING_FLANK, vermiculate('#bdbebf')),
+      ...createFlank(DABBLING_FLANK, createVermiculation('#bdbebf')),
       planFront.drawStroke('410,388 500,386 610,394', 22, WHITE),
     ],
   },
@@ -299,7 +285,7 @@ export const figures: Figure[] = [
       head.fillPolygon('-0.52,-0.26 -0.1,-0.5 0.6,-0.5 1.1,0 1,0.7! 0.5,0.14 -0.2,0', '#1d6040'),
       head.fillPolygon('-1.3,-0.1! -0.86,-0.2 -0.5,-0.56 0,-0.66 0.5,-1! -1.3,-1.1!', '#f8f4e4'),
       ...WIGEON_STERN,
-      ...createFlank(DABBLING_FLANK, vermiculate('#bb917e', '#6b4c40')),
+      ...createFlank(DABBLING_FLANK, createVermiculation('#bb917e', '#6b4c40')),
       planFront.drawStroke('410,388 500,386 610,394', 18, WHITE),
     ],
   },
@@ -345,7 +331,7 @@ export const figures: Figure[] = [
       head.fillPolygon('-0.8,-0.2 -0.3,-0.66 0.5,-0.56 1.1,0.1 1.3,0.8! 0.6,0.2 -0.3,0.1', WHITE),
       head.drawStroke('-1,-0.2 -0.66,-0.72 0,-0.9', [0.15, 0.36, 0.4], '#1b5a50'),
       head.drawStroke('-0.1,-0.88 0.7,-0.66 1.2,0.1', [0.36, 0.34, 0.2], '#8a3a22'),
-      ...createSeries(10, (t) =>
+      ...sampleRange(10, (t) =>
         headFront.drawStroke(
           `${-0.62 + 1.1 * t},${0.3 - 0.08 * t} ${-0.5 + 1.25 * t},0.8 ${-0.4 + 1.4 * t},${1.42 - 0.2 * t}`,
           0.2,
@@ -353,8 +339,8 @@ export const figures: Figure[] = [
         ),
       ),
       createStern(WHITE),
-      ...createFlank(DABBLING_FLANK, vermiculate('#cfa25c', '#7c5628')),
-      ...createSeries(4, (t) =>
+      ...createFlank(DABBLING_FLANK, createVermiculation('#cfa25c', '#7c5628')),
+      ...sampleRange(4, (t) =>
         planFront.drawStroke(
           `${340 + 40 * t},384 ${314 + 40 * t},440 ${322 + 40 * t},516`,
           [6, 15, 15, 12],
@@ -408,7 +394,7 @@ export const figures: Figure[] = [
       headFront.drawStroke('0,-0.14 0.7,0.14 1.4,0.95', 0.08, WHITE),
       head.fillPolygon('-1,0.5! -0.3,0.52 0,0.05! 0.02,0.7! 0.62,0.7! 0.1,1.1 -0.6,1.4!', WHITE),
       createStern('#4a2436'),
-      ...createFlank(DABBLING_FLANK, vermiculate('#d8bb7c', '#8a6c38')),
+      ...createFlank(DABBLING_FLANK, createVermiculation('#d8bb7c', '#8a6c38')),
       planFront.drawStroke('356,386 330,440 338,516', [5, 14, 14], WHITE),
       planFront.drawStroke('368,388 344,440 352,516', [5, 14, 14], BLACK),
       planFront.drawStroke('420,394 560,402 700,416', 8, WHITE),

@@ -1,28 +1,11 @@
 import { divingDuck } from '../bodyPlans/divingDuck';
+import { sampleRange } from '../core/geometry';
 import type { Figure, WingPlumage } from '../core/types';
-import {
-  DIVING_FLANK,
-  createBreast,
-  createDuckBill,
-  createFlank,
-  createHood,
-  createStern,
-  vermiculate,
-} from './shared/duckMarks';
-import {
-  BLACK,
-  WHITE,
-  bill,
-  createPattern,
-  createSeries,
-  diffuseEdge,
-  head,
-  headBehind,
-  overrideHead,
-  plan,
-  planFront,
-  softenEdge,
-} from './shared/waterbirdMarks';
+import { createDuckBill } from './shared/bills';
+import { createBreast, createFlank, createHood, createStern, DIVING_FLANK } from './shared/ducks';
+import { bill, head, headBehind, plan, planFront } from './shared/marks';
+import { BLACK, createPattern, createVermiculation, diffuseEdge, softenEdge, WHITE } from './shared/paints';
+import { overrideHead } from './shared/planOverrides';
 
 const DRAKE = { plumage: 'male', plan: divingDuck, upperparts: BLACK, underparts: BLACK, tail: '#26262a' } as const;
 const YELLOW_EYE = { iris: '#f6d426', size: 1.1 };
@@ -31,7 +14,7 @@ const SLOPING_PLAN = overrideHead(divingDuck, { profile: 'peaked', stretch: 1.12
 const BLUE_BILL = createDuckBill(1.04, '#a0b4c8');
 const createWing = (color: string): WingPlumage => ({ all: color, scapulars: color });
 const createGreyBack = (color: string, opacity: number) => {
-  const paint = vermiculate(color, '#33343a', opacity);
+  const paint = createVermiculation(color, '#33343a', opacity);
   return [
     plan.fillPolygon('380,420! 396,320! 660,300! 690,400!', paint),
     planFront.fillPolygon('384,420! 396,372 460,346 570,340 650,362 690,396 660,430!', paint),
@@ -126,7 +109,7 @@ export const figures: Figure[] = [
       createHeadGloss('#b45026'),
       bill.fillPolygon('0.36,-1! 0.78,-1! 0.7,1! 0.42,1!', '#a9bccf'),
       ...createGreyBack('#c3c5c7', 0.25),
-      ...createFlank(DIVING_FLANK, vermiculate('#d3d5d6', '#55565a', 0.25)),
+      ...createFlank(DIVING_FLANK, createVermiculation('#d3d5d6', '#55565a', 0.25)),
     ],
   },
   {
@@ -141,7 +124,7 @@ export const figures: Figure[] = [
       head.drawStroke('-0.2,-0.22 0.2,-0.14 0.6,0.14', 0.09, '#d2c0a2'),
       bill.fillBox([0.56, -1, 0.76, 1], '#98a8b8'),
       createStern(softenEdge('#574a3e')),
-      ...createFlank(DIVING_FLANK, vermiculate('#a8a196')),
+      ...createFlank(DIVING_FLANK, createVermiculation('#a8a196')),
     ],
   },
   {
@@ -156,7 +139,7 @@ export const figures: Figure[] = [
       createHeadGloss('#32264a'),
       bill.fillBox([0.64, -1, 0.8, 1], WHITE),
       bill.fillBox([-0.4, -1, 0.05, 1], WHITE),
-      ...createFlank(DIVING_FLANK, vermiculate('#b4b8bc', '#55565a', 0.25)),
+      ...createFlank(DIVING_FLANK, createVermiculation('#b4b8bc', '#55565a', 0.25)),
       planFront.fillPolygon('378,366! 392,420 398,470 400,520! 354,520! 340,450', { color: WHITE, edge: 'feathered' }),
     ],
   },
@@ -168,7 +151,7 @@ export const figures: Figure[] = [
     wing: createWing('#191a1e'),
     marks: [
       createHeadGloss('#35254e'),
-      ...createSeries(3, (t) =>
+      ...sampleRange(3, (t) =>
         headBehind.drawStroke(
           `0.1,-0.76 ${0.86 + 0.08 * t},${-0.52 - 0.08 * t} ${1.16 + 0.16 * t},0 ${1.2 + 0.24 * t},${0.78 - 0.2 * t}`,
           [0.3, 0.26, 0.16, 0.02],
@@ -199,7 +182,7 @@ export const figures: Figure[] = [
       headBehind.fillPolygon('-0.4,-0.74 0.1,-1.02 0.56,-1.02 0.9,-0.5 0.4,-0.2', BLACK),
       createHeadGloss('#40285e'),
       ...createGreyBack('#c4c6c8', 0.9),
-      ...createFlank(DIVING_FLANK, vermiculate('#f0f0ee', '#55565a', 0.2)),
+      ...createFlank(DIVING_FLANK, createVermiculation('#f0f0ee', '#55565a', 0.2)),
     ],
   },
   {
@@ -221,7 +204,7 @@ export const figures: Figure[] = [
       head.fillPolygon('-1.3,-0.6! -0.7,-0.56 -0.6,0 -0.5,0.5 -0.6,0.8! -1.3,0.8!', WHITE),
       head.fillEllipse([0.3, 0.26, 0.18, 0.26], softenEdge('#b4a084', 0.7)),
       ...createGreyBack('#756a5e', 0.4),
-      ...createFlank(DIVING_FLANK, vermiculate('#a0907c')),
+      ...createFlank(DIVING_FLANK, createVermiculation('#a0907c')),
     ],
   },
   {
@@ -255,7 +238,7 @@ export const figures: Figure[] = [
       head.fillEllipse([-0.62, 0.22, 0.21, 0.24], WHITE),
       ...createFlank(DIVING_FLANK, WHITE),
       planFront.fillPolygon('366,420! 400,376 500,366 620,380 660,412! 500,430', WHITE),
-      ...createSeries(6, (t) =>
+      ...sampleRange(6, (t) =>
         planFront.drawStroke(
           `${410 + 170 * t},${358 + 6 * t} ${440 + 170 * t},${378 + 4 * t} ${482 + 164 * t},402`,
           [10, 7, 1],

@@ -1,25 +1,15 @@
 import { standingGoose } from '../bodyPlans/standingGoose';
+import { sampleRange } from '../core/geometry';
 import type { Bill, Figure, Mark, WingPlumage } from '../core/types';
-import {
-  BLACK,
-  WHITE,
-  bill,
-  body,
-  createPattern,
-  createSeries,
-  diffuseEdge,
-  head,
-  overrideHead,
-  plan,
-  planFront,
-  softenEdge,
-} from './shared/waterbirdMarks';
+import { bill, body, head, plan, planFront } from './shared/marks';
+import { BLACK, createPattern, diffuseEdge, softenEdge, WHITE } from './shared/paints';
+import { overrideHead } from './shared/planOverrides';
 
 const ORANGE = '#ee8a2a';
 const PINK = '#e69a9c';
 const BLACK_LEGS = { color: '#26262a', thigh: '#dddcd6', feathering: 0.42 };
-const createLegs = (color: string) => ({ ...BLACK_LEGS, color });
-const createBill = (length: number, depth: number, color: string, tip?: string): Bill => ({
+const createGooseLegs = (color: string) => ({ ...BLACK_LEGS, color });
+const createGooseBill = (length: number, depth: number, color: string, tip?: string): Bill => ({
   shape: 'goose',
   length,
   depth,
@@ -46,7 +36,7 @@ const BARRED_BACK = [
     color: '#969da7',
     edge: 'feathered',
   }),
-  ...createSeries(9, (t) => {
+  ...sampleRange(9, (t) => {
     const [x, topY, bottomY] = [392 + 250 * t, 286 + 26 * t + 46 * t * t, 398 + 22 * t];
     const formatArc = (offsetX: number) =>
       `${x + offsetX},${topY} ${x + offsetX + 16},${(topY + bottomY) / 2} ${x + offsetX - 6},${bottomY}`;
@@ -62,7 +52,7 @@ const FLANK_LINE = planFront.drawStroke('372,402 460,418 560,428 660,434', 8, WH
 /** Returns the flank patch with pale feather tips in rows, followed by the white vent. */
 const createBarredFlank = (color: string, barColor: string, barWidth = 5): Mark[] => [
   plan.fillPolygon('340,380 380,450 480,486 600,484 690,440 660,380', softenEdge(color)),
-  ...createSeries(9, (t) =>
+  ...sampleRange(9, (t) =>
     plan.drawStroke(
       `${340 + 280 * t},${392 + 26 * t} ${356 + 280 * t},${436 + 16 * t} ${344 + 270 * t},${478 + 14 * t}`,
       barWidth,
@@ -72,7 +62,7 @@ const createBarredFlank = (color: string, barColor: string, barWidth = 5): Mark[
   WHITE_VENT,
 ];
 const createNeckFurrows = (color: string) =>
-  createSeries(4, (t) =>
+  sampleRange(4, (t) =>
     body.drawStroke(`1.08,${0.25 + 0.48 * t} 1.35,${0.18 + 0.5 * t} 1.66,${0.12 + 0.5 * t}`, 3, {
       color,
       opacity: 0.55,
@@ -108,7 +98,7 @@ function createGreyGoose(
   } satisfies Partial<Figure>;
 }
 const createBellyBars = (count: number) =>
-  createSeries(count, (t) =>
+  sampleRange(count, (t) =>
     plan.drawStroke(
       `${296 + 34 * count * t},${410 + 52 * t} ${318 + 34 * count * t},${456 + 40 * t} ${316 + 34 * count * t},${510 + 34 * t}`,
       21,
@@ -123,7 +113,7 @@ const WHITE_GOOSE = {
   plan: standingGoose,
   upperparts: WHITE,
   underparts: WHITE,
-  legs: createLegs('#dc8490'),
+  legs: createGooseLegs('#dc8490'),
   wing: { all: WHITE, scapulars: WHITE, primaries: BLACK, primaryCoverts: '#b5b8bc' },
   tail: WHITE,
 } as const;
@@ -133,7 +123,7 @@ export const figures: Figure[] = [
     ...BRANTA,
     speciesId: 'branta-bernicla',
     proportions: { neck: 0.82, legLength: 0.9 },
-    bill: createBill(0.85, 0.58, BLACK),
+    bill: createGooseBill(0.85, 0.58, BLACK),
     upperparts: '#48464a',
     underparts: '#66635f',
     wing: createWing('#48464a', '#605d5e', '#222226'),
@@ -150,7 +140,7 @@ export const figures: Figure[] = [
     ...BRANTA,
     speciesId: 'branta-ruficollis',
     proportions: { neck: 0.82, legLength: 0.92 },
-    bill: createBill(0.62, 0.52, BLACK),
+    bill: createGooseBill(0.62, 0.52, BLACK),
     upperparts: BLACK,
     underparts: BLACK,
     wing: {
@@ -167,7 +157,7 @@ export const figures: Figure[] = [
       head.fillPolygon('0.06,-0.12 0.46,-0.18 0.7,0.2 0.56,0.9! 0.04,0.32', '#ab401c'),
       head.fillEllipse([-0.68, 0.04, 0.19, 0.28], WHITE),
       planFront.drawStroke('340,396 450,424 560,438 680,440', [6, 34, 40, 36, 20], { color: WHITE, edge: 'feathered' }),
-      ...createSeries(3, (t) =>
+      ...sampleRange(3, (t) =>
         plan.drawStroke(`${570 + 60 * t},450 ${580 + 60 * t},474 ${566 + 60 * t},500`, 12, BLACK),
       ),
     ],
@@ -176,7 +166,7 @@ export const figures: Figure[] = [
     ...BRANTA,
     speciesId: 'branta-canadensis',
     proportions: { neck: 1.16, head: 0.94 },
-    bill: createBill(1.25, 0.66, BLACK),
+    bill: createGooseBill(1.25, 0.66, BLACK),
     upperparts: '#6d5c49',
     underparts: '#ddd5c4',
     wing: createWing('#6a5945', '#c8b99e', '#2c2622'),
@@ -186,7 +176,7 @@ export const figures: Figure[] = [
     ...BRANTA,
     speciesId: 'branta-leucopsis',
     proportions: { neck: 0.88 },
-    bill: createBill(0.74, 0.56, BLACK),
+    bill: createGooseBill(0.74, 0.56, BLACK),
     upperparts: '#555a62',
     underparts: '#f0f0ed',
     wing: SLATE_WING,
@@ -203,7 +193,7 @@ export const figures: Figure[] = [
     speciesId: 'branta-hutchinsii',
     plan: overrideHead(standingGoose, { profile: 'steep', stretch: 1, eyeRadius: 0.11 }),
     proportions: { neck: 0.76, legLength: 0.92 },
-    bill: createBill(0.7, 0.56, BLACK),
+    bill: createGooseBill(0.7, 0.56, BLACK),
     upperparts: '#7c7264',
     underparts: '#c4b6a0',
     wing: createWing('#82796c', '#ddd6c8', '#2c2622'),
@@ -218,8 +208,8 @@ export const figures: Figure[] = [
     speciesId: 'anser-indicus',
     plumage: 'adult',
     plan: standingGoose,
-    bill: createBill(1.1, 0.66, '#f0b42c', BLACK),
-    legs: createLegs('#f0a030'),
+    bill: createGooseBill(1.1, 0.66, '#f0b42c', BLACK),
+    legs: createGooseLegs('#f0a030'),
     upperparts: '#b4b6b6',
     underparts: '#cfd0ce',
     wing: createWing('#b0b3b5', '#f0f0ec', '#45484e'),
@@ -238,8 +228,8 @@ export const figures: Figure[] = [
     plumage: 'adult',
     plan: standingGoose,
     proportions: { neck: 0.8, legLength: 0.9 },
-    bill: createBill(0.8, 0.6, '#e2a8b4'),
-    legs: { ...createLegs(ORANGE), thigh: '#8b94a2' },
+    bill: createGooseBill(0.8, 0.6, '#e2a8b4'),
+    legs: { ...createGooseLegs(ORANGE), thigh: '#8b94a2' },
     upperparts: '#8b94a2',
     underparts: '#959eab',
     regions: {
@@ -260,12 +250,12 @@ export const figures: Figure[] = [
     speciesId: 'anser-rossii',
     plan: overrideHead(standingGoose, { profile: 'round', stretch: 1, eyeRadius: 0.11 }),
     proportions: { neck: 0.76, legLength: 0.9 },
-    bill: { ...createBill(0.76, 0.62, '#e08494'), base: '#8c93a6', baseLength: 0.3 },
+    bill: { ...createGooseBill(0.76, 0.62, '#e08494'), base: '#8c93a6', baseLength: 0.3 },
   },
   {
     ...WHITE_GOOSE,
     speciesId: 'anser-caerulescens',
-    bill: createBill(1.3, 0.8, '#e4848c', '#f2ddd4'),
+    bill: createGooseBill(1.3, 0.8, '#e4848c', '#f2ddd4'),
     regions: { face: softenEdge('#f3e6c6', 0.7) },
     marks: [bill.drawStroke('0,0.24 0.4,0.24 0.85,0.34', 8, BLACK)],
   },
@@ -276,9 +266,9 @@ export const figures: Figure[] = [
       [plan.fillEllipse([390, 490, 60, 14, 20], createPattern(undefined, 'spots', '#38332e', { density: 0.5 }))],
     ),
     proportions: { head: 1.08, plumpness: 1.05 },
-    bill: createBill(1.3, 0.86, '#f2903e', '#f4e2d0'),
+    bill: createGooseBill(1.3, 0.86, '#f2903e', '#f4e2d0'),
     eye: { ring: '#eea070' },
-    legs: createLegs(PINK),
+    legs: createGooseLegs(PINK),
     wing: {
       ...createWing('#7b7368', '#e0dacd'),
       lesserCoverts: '#aab1b8',
@@ -297,8 +287,8 @@ export const figures: Figure[] = [
       ],
     ),
     proportions: { neck: 1.16, head: 0.94 },
-    bill: { ...createBill(1.75, 0.76, BLACK), shape: 'swan' },
-    legs: createLegs(ORANGE),
+    bill: { ...createGooseBill(1.75, 0.76, BLACK), shape: 'swan' },
+    legs: createGooseLegs(ORANGE),
   },
   {
     ...createGreyGoose(
@@ -311,9 +301,9 @@ export const figures: Figure[] = [
     ),
     plan: overrideHead(standingGoose, { profile: 'steep', stretch: 1, eye: [-0.24, -0.2], eyeRadius: 0.12 }),
     proportions: { neck: 0.8, wingLength: 1.07, legLength: 0.94 },
-    bill: createBill(0.76, 0.6, '#f092a4', '#f6e6e0'),
+    bill: createGooseBill(0.76, 0.6, '#f092a4', '#f6e6e0'),
     eye: { ring: '#ffd91a', ringWidth: 0.75 },
-    legs: createLegs(ORANGE),
+    legs: createGooseLegs(ORANGE),
   },
   {
     ...createGreyGoose(
@@ -326,8 +316,8 @@ export const figures: Figure[] = [
       ],
     ),
     proportions: { neck: 0.95 },
-    bill: createBill(1.15, 0.7, '#eea4a0', '#f6e6e0'),
-    legs: createLegs(ORANGE),
+    bill: createGooseBill(1.15, 0.7, '#eea4a0', '#f6e6e0'),
+    legs: createGooseLegs(ORANGE),
   },
   {
     ...createGreyGoose(
@@ -336,8 +326,8 @@ export const figures: Figure[] = [
       [bill.fillBox([0.62, -1, 0.85, 1], ORANGE)],
     ),
     proportions: { neck: 0.84, head: 1.06 },
-    bill: createBill(1.12, 0.84, BLACK),
-    legs: createLegs(ORANGE),
+    bill: createGooseBill(1.12, 0.84, BLACK),
+    legs: createGooseLegs(ORANGE),
   },
   {
     ...createGreyGoose(
@@ -347,8 +337,8 @@ export const figures: Figure[] = [
     ),
     plan: overrideHead(standingGoose, { profile: 'round', stretch: 1.02, eyeRadius: 0.11 }),
     proportions: { neck: 0.8 },
-    bill: createBill(0.9, 0.64, BLACK),
-    legs: createLegs('#ec8ca4'),
+    bill: createGooseBill(0.9, 0.64, BLACK),
+    legs: createGooseLegs('#ec8ca4'),
     wing: createWing('#858b93', '#e4e4e0', '#45464b'),
   },
   {
@@ -361,7 +351,7 @@ export const figures: Figure[] = [
       ],
     ),
     proportions: { neck: 1.16, head: 0.96 },
-    bill: createBill(1.58, 0.7, BLACK),
-    legs: createLegs(ORANGE),
+    bill: createGooseBill(1.58, 0.7, BLACK),
+    legs: createGooseLegs(ORANGE),
   },
 ];

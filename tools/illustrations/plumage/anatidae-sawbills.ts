@@ -1,29 +1,11 @@
 import { divingDuck } from '../bodyPlans/divingDuck';
 import { sawbill } from '../bodyPlans/sawbill';
 import { seaDuck } from '../bodyPlans/seaDuck';
+import { sampleRange } from '../core/geometry';
 import type { Bill, Figure } from '../core/types';
-import {
-  DIVING_FLANK,
-  SAWBILL_FLANK,
-  createBreast,
-  createFlank,
-  createHood,
-  createStern,
-  vermiculate,
-} from './shared/duckMarks';
-import {
-  BLACK,
-  WHITE,
-  createPattern,
-  createSeries,
-  diffuseEdge,
-  head,
-  headBehind,
-  headFront,
-  plan,
-  planFront,
-  softenEdge,
-} from './shared/waterbirdMarks';
+import { createBreast, createFlank, createHood, createStern, DIVING_FLANK, SAWBILL_FLANK } from './shared/ducks';
+import { head, headBehind, headFront, plan, planFront } from './shared/marks';
+import { BLACK, createPattern, createVermiculation, diffuseEdge, softenEdge, WHITE } from './shared/paints';
 
 const RED_BILL: Bill = { shape: 'sawbill', length: 1.6, depth: 0.5, color: '#b8242a', tip: '#301a1a', tipLength: 0.08 };
 const THIN_BILL: Bill = { shape: 'sawbill', length: 1.7, depth: 0.38, color: '#d8382c', curve: -0.03 };
@@ -42,7 +24,7 @@ const createGreyFemale = (color: string) =>
     tail: color,
   }) as const;
 const createSpikyCrest = (color: string, length: number) =>
-  createSeries(8, (t) =>
+  sampleRange(8, (t) =>
     headBehind.drawStroke(
       `0.3,${-0.62 + 0.7 * t} 1,${-0.76 + 0.95 * t} ${length - 0.3 * Math.sin(t * 9) ** 2},${-1 + 1.55 * t}`,
       [0.26, 0.13, 0.01],
@@ -62,7 +44,7 @@ export const figures: Figure[] = [
       head.fillPolygon('-1.2,-0.14! -0.5,-0.46 -0.1,-0.34 -0.14,0.12 -0.6,0.34 -1.2,0.3!', BLACK),
       headFront.drawStroke('0.3,-0.36 0.8,-0.16 1.2,0.2', [0.03, 0.26, 0.12], BLACK),
       createStern(softenEdge('#9a9ea4')),
-      ...createFlank(DIVING_FLANK, vermiculate('#dfe1e2', '#55565a', 0.35)),
+      ...createFlank(DIVING_FLANK, createVermiculation('#dfe1e2', '#55565a', 0.35)),
       planFront.drawStroke('372,362 460,336 570,332 660,358', 20, BLACK),
       planFront.drawStroke('380,358 316,396 282,462', [9, 7, 1], BLACK),
       planFront.drawStroke('420,372 366,420 350,488', [9, 7, 1], BLACK),
@@ -98,7 +80,7 @@ export const figures: Figure[] = [
         color: WHITE,
         edge: 'feathered',
       }),
-      ...createFlank(DIVING_FLANK, vermiculate('#b8702e', '#4a2a14')),
+      ...createFlank(DIVING_FLANK, createVermiculation('#b8702e', '#4a2a14')),
       planFront.drawStroke('352,360 302,420 290,500', [24, 18, 2], BLACK),
       planFront.drawStroke('390,370 352,430 350,510', [22, 18, 6], BLACK),
     ],
@@ -120,8 +102,8 @@ export const figures: Figure[] = [
       createHood(WHITE, 1.8),
       createHood('#12261f', 1.38),
       head.fillEllipse([0.2, 0, 0.5, 0.35], diffuseEdge('#175038')),
-      createStern(vermiculate('#a6a9ac')),
-      ...createFlank(SAWBILL_FLANK, vermiculate('#b9bcbf')),
+      createStern(createVermiculation('#a6a9ac')),
+      ...createFlank(SAWBILL_FLANK, createVermiculation('#b9bcbf')),
       planFront.drawStroke('390,428 520,424 680,424', 30, WHITE),
       planFront.fillPolygon('326,392! 396,380! 404,420 384,462 344,486! 314,440', { color: BLACK, edge: 'feathered' }),
       planFront.fillEllipse(
@@ -175,7 +157,7 @@ export const figures: Figure[] = [
     plan: sawbill,
     bill: RED_BILL,
     marks: [
-      ...createSeries(7, (t) =>
+      ...sampleRange(7, (t) =>
         headBehind.drawStroke(
           `0.3,${-0.66 + 0.7 * t} 1,${-0.44 + 0.8 * t} ${1.7 - 0.2 * t},${0.1 + 0.9 * t}`,
           [0.34, 0.26, 0.02],

@@ -1,31 +1,11 @@
 import { seaDuck } from '../bodyPlans/seaDuck';
+import { sampleRange } from '../core/geometry';
 import type { Bill, Figure, Paint } from '../core/types';
-import {
-  DIVING_FLANK,
-  createBreast,
-  createDuckBill,
-  createFlank,
-  createHood,
-  createScapularPlumes,
-  createStern,
-} from './shared/duckMarks';
-import {
-  BLACK,
-  WHITE,
-  bill,
-  billFront,
-  body,
-  createPattern,
-  createSeries,
-  diffuseEdge,
-  head,
-  headFront,
-  overrideHead,
-  plan,
-  planBehind,
-  planFront,
-  softenEdge,
-} from './shared/waterbirdMarks';
+import { createDuckBill } from './shared/bills';
+import { createBreast, createFlank, createHood, createScapularPlumes, createStern, DIVING_FLANK } from './shared/ducks';
+import { bill, billFront, body, head, headFront, plan, planBehind, planFront } from './shared/marks';
+import { BLACK, createPattern, diffuseEdge, softenEdge, WHITE } from './shared/paints';
+import { overrideHead } from './shared/planOverrides';
 
 const DRAKE = {
   plumage: 'male',
@@ -120,7 +100,7 @@ export const figures: Figure[] = [
       head.fillEllipse([-0.32, -0.22, 0.2, 0.18], WHITE),
       plan.fillBox([670, 436, 860, 540], WHITE),
       ...createFlank('420,520! 404,460 440,420 540,414 630,404 690,424 704,468 686,520!', '#e2e4e5'),
-      ...createSeries(4, (t) =>
+      ...sampleRange(4, (t) =>
         planFront.drawStroke(
           `${470 - 50 * t},${338 + 16 * t} ${580 - 50 * t},${344 + 24 * t} ${700 - 80 * t},${392 + 12 * t}`,
           26,

@@ -1,17 +1,8 @@
 import { shelduck } from '../bodyPlans/shelduck';
 import type { Figure, WingPlumage } from '../core/types';
-import { createDuckBill } from './shared/duckMarks';
-import {
-  BLACK,
-  WHITE,
-  body,
-  createPattern,
-  diffuseEdge,
-  head,
-  headFront,
-  plan,
-  softenEdge,
-} from './shared/waterbirdMarks';
+import { createDuckBill } from './shared/bills';
+import { body, head, headFront, plan } from './shared/marks';
+import { BLACK, createPattern, diffuseEdge, softenEdge, WHITE } from './shared/paints';
 
 const SHELDUCK = {
   plumage: 'male',

@@ -1,17 +1,10 @@
 import { straightNeckedSwan } from '../bodyPlans/straightNeckedSwan';
 import { swan } from '../bodyPlans/swan';
+import { sampleRange } from '../core/geometry';
 import type { Figure } from '../core/types';
-import {
-  BLACK,
-  WHITE,
-  bill,
-  createPattern,
-  createSeries,
-  headFront,
-  overrideHead,
-  planFront,
-  softenEdge,
-} from './shared/waterbirdMarks';
+import { bill, headFront, planFront } from './shared/marks';
+import { BLACK, createPattern, softenEdge, WHITE } from './shared/paints';
+import { overrideHead } from './shared/planOverrides';
 
 const WHITE_PLUMAGE = {
   upperparts: '#fcfcf9',
@@ -71,7 +64,7 @@ export const figures: Figure[] = [
     marks: [
       createLores('#d8232c'),
       bill.fillBox([0.76, -1, 0.88, 1], WHITE),
-      ...createSeries(5, (t) =>
+      ...sampleRange(5, (t) =>
         planFront.fillEllipse(
           [620 + 130 * t, 360 + 6 * t, 28, 17, -40],
           createPattern('#29292d', 'scales', '#66646a', { size: 0.9 }),

@@ -1,29 +1,26 @@
 import { dabblingDuck } from '../bodyPlans/dabblingDuck';
 import type { Feathers, Figure, WingPlumage } from '../core/types';
+import { createDuckBill } from './shared/bills';
 import {
-  DABBLING_FLANK,
   createBreast,
-  createDuckBill,
   createFlank,
   createHood,
   createMottledPlumage,
   createScapularPlumes,
   createSpeculum,
   createStern,
-  vermiculate,
-} from './shared/duckMarks';
+  DABBLING_FLANK,
+} from './shared/ducks';
+import { bill, head, plan, planFront } from './shared/marks';
 import {
   BLACK,
-  WHITE,
-  bill,
   createPattern,
+  createVermiculation,
   diffuseEdge,
-  head,
-  plan,
-  planFront,
   sharpenEdge,
   softenEdge,
-} from './shared/waterbirdMarks';
+  WHITE,
+} from './shared/paints';
 
 const TEAL = {
   plumage: 'male',
@@ -72,7 +69,7 @@ export const figures: Figure[] = [
       head.drawStroke('-0.92,0.3 -0.84,-0.14 -0.5,-0.42', 0.05, '#ecdcae'),
       createStern(BLACK),
       plan.fillPolygon('736,420! 822,412! 744,484!', '#f4dc84'),
-      ...createFlank(DABBLING_FLANK, vermiculate('#b9babb', '#48484c', 0.5)),
+      ...createFlank(DABBLING_FLANK, createVermiculation('#b9babb', '#48484c', 0.5)),
       planFront.drawStroke('390,392 490,384 610,386', 11, BLACK),
       planFront.drawStroke('384,382 490,372 620,376', 15, WHITE),
     ],
@@ -107,7 +104,7 @@ export const figures: Figure[] = [
       head.fillEllipse([0, -0.85, 1.1, 0.42], '#30241e'),
       head.drawStroke('-0.56,-0.38 0,-0.5 0.6,-0.2 0.92,0.8', [0.1, 0.28, 0.26, 0.15, 0.02], WHITE),
       createStern(createSpots('#c9b08a', '#4a3826', 0.75)),
-      ...createFlank(DABBLING_FLANK, vermiculate('#d2d5d8', '#5a6068', 0.5)),
+      ...createFlank(DABBLING_FLANK, createVermiculation('#d2d5d8', '#5a6068', 0.5)),
       ...createScapularPlumes('#28323c', WHITE),
     ],
   },
@@ -173,7 +170,7 @@ export const figures: Figure[] = [
       head.drawStroke('-0.3,-0.24 -0.16,0.3 -0.28,0.9', [0.12, 0.12, 0.22], BLACK),
       head.fillEllipse([-0.7, 0.66, 0.5, 0.16, 20], BLACK),
       createStern(BLACK),
-      ...createFlank(DABBLING_FLANK, vermiculate('#929aa6')),
+      ...createFlank(DABBLING_FLANK, createVermiculation('#929aa6')),
       planFront.drawStroke('366,400 352,450 358,516', 12, WHITE),
       planFront.drawStroke('706,414 718,456 702,508', 12, WHITE),
       ...createScapularPlumes('#a2552a', '#f0e4c4'),

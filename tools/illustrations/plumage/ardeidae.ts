@@ -2,22 +2,12 @@ import { bittern } from '../bodyPlans/bittern';
 import { egret } from '../bodyPlans/egret';
 import { heron } from '../bodyPlans/heron';
 import { stockyHeron } from '../bodyPlans/stockyHeron';
-import type { Bill, Figure } from '../core/types';
-import {
-  BLACK,
-  WHITE,
-  body,
-  createPattern,
-  createSeries,
-  diffuseEdge,
-  head,
-  headBehind,
-  headFront,
-  overrideHead,
-  planBehind,
-  planFront,
-  softenEdge,
-} from './shared/waterbirdMarks';
+import { sampleRange } from '../core/geometry';
+import type { Figure } from '../core/types';
+import { createDaggerBill } from './shared/bills';
+import { body, head, headBehind, headFront, planBehind, planFront } from './shared/marks';
+import { BLACK, createPattern, diffuseEdge, softenEdge, WHITE } from './shared/paints';
+import { overrideHead } from './shared/planOverrides';
 
 const YELLOW_EYE = { iris: '#ecd03c', size: 1.15 };
 const WHITE_PLUMAGE = {
@@ -28,18 +18,11 @@ const WHITE_PLUMAGE = {
   wing: { all: WHITE, scapulars: WHITE },
   tail: WHITE,
 } as const;
-const createBill = (length: number, depth: number, color: string, overrides: Partial<Bill> = {}): Bill => ({
-  shape: 'dagger',
-  length,
-  depth,
-  color,
-  ...overrides,
-});
 const createLores = (color: string) => head.fillPolygon('-1.2,-0.24! -0.36,-0.26! -0.36,0! -1.2,0.14!', color);
 const createNapePlume = (color: string, endY: number) =>
   headBehind.drawStroke(`0.8,-0.25 1.8,${endY * 0.2 - 0.2} 2.9,${endY}`, [0.26, 0.14, 0.02], color);
 const createBreastPlumes = (color: string) =>
-  createSeries(4, (t) =>
+  sampleRange(4, (t) =>
     planBehind.drawStroke(
       `${316 + 18 * t},${260 + 36 * t} ${316 + 26 * t},${320 + 24 * t} ${330 + 38 * t},${372 + 30 * t}`,
       10,
@@ -47,7 +30,7 @@ const createBreastPlumes = (color: string) =>
     ),
   );
 const createBackPlumes = (color: string) =>
-  createSeries(7, (t) =>
+  sampleRange(7, (t) =>
     planFront.drawStroke(
       `${520 - 50 * t},${318 + 14 * t} ${622 - 56 * t},${410 + 8 * t} ${700 - 76 * t},${520 + 16 * t}`,
       6,
@@ -59,12 +42,12 @@ const FORENECK_STREAKS = body.fillBox(
   createPattern(undefined, 'streaks', '#1b1e26', { size: 0.55, density: 1.4, weight: 1.5 }),
 );
 const createNeckStripes = (color: string, width: number) =>
-  createSeries(4, (t) =>
+  sampleRange(4, (t) =>
     body.drawStroke(`1,${0.66 + 0.3 * t} 2,${0.62 + 0.32 * t} 3.3,${0.66 + 0.28 * t}`, width, { color, opacity: 0.85 }),
   );
 const createReed = (baseX: number, topX: number, topY: number) => [
   planBehind.drawStroke(`${baseX},716 ${baseX * 0.6 + topX * 0.4},480 ${topX},${topY}`, [8, 6, 3], '#c2a868'),
-  ...createSeries(5, (t) =>
+  ...sampleRange(5, (t) =>
     planBehind.drawStroke(
       `${topX},${topY + 14 - 30 * t} ${topX - 12},${topY - 16 - 36 * t} ${topX - 46 + 20 * t},${topY - 26 - 56 * t}`,
       9,
@@ -103,7 +86,7 @@ export const figures: Figure[] = [
   {
     ...BITTERN,
     speciesId: 'botaurus-stellaris',
-    bill: createBill(1.9, 0.52, '#c9bc58'),
+    bill: createDaggerBill(1.9, 0.52, '#c9bc58'),
     upperparts: '#bf9450',
     underparts: '#e2c88e',
     regions: {
@@ -128,7 +111,7 @@ export const figures: Figure[] = [
   {
     ...BITTERN,
     speciesId: 'botaurus-lentiginosus',
-    bill: createBill(2.1, 0.48, '#6e6440', { lowerColor: '#dcc860' }),
+    bill: createDaggerBill(2.1, 0.48, '#6e6440', { lowerColor: '#dcc860' }),
     upperparts: '#96764a',
     underparts: '#eadcb8',
     regions: {
@@ -156,7 +139,7 @@ export const figures: Figure[] = [
     plan: overrideHead(stockyHeron, { tilt: 8 }),
     setting: 'reed',
     proportions: { head: 0.9, plumpness: 0.9, legLength: 0.86 },
-    bill: createBill(1.8, 0.46, '#eab436'),
+    bill: createDaggerBill(1.8, 0.46, '#eab436'),
     eye: YELLOW_EYE,
     legs: { color: '#a4ac48' },
     upperparts: '#161c1e',
@@ -172,7 +155,7 @@ export const figures: Figure[] = [
     plan: egret,
     setting: 'shore',
     proportions: { neck: 0.88, legLength: 0.88, head: 1.06 },
-    bill: createBill(2.9, 0.52, '#1f2024'),
+    bill: createDaggerBill(2.9, 0.52, '#1f2024'),
     legs: { color: '#1f2024', footColor: '#ecd028', feathering: 0.24 },
     marks: [
       createLores('#a9b8bc'),
@@ -187,7 +170,7 @@ export const figures: Figure[] = [
     plumage: 'adult',
     plan: stockyHeron,
     setting: 'branch',
-    bill: createBill(1.55, 0.52, '#1f2024', { curve: 0.04 }),
+    bill: createDaggerBill(1.55, 0.52, '#1f2024', { curve: 0.04 }),
     eye: { iris: '#dc2420', size: 1.25 },
     legs: { color: '#e2c050' },
     upperparts: '#18222c',
@@ -206,7 +189,7 @@ export const figures: Figure[] = [
     plumage: 'adult',
     plan: stockyHeron,
     proportions: { head: 0.86, neck: 1.2 },
-    bill: createBill(1.8, 0.48, '#6ca4cc', { tip: BLACK, tipLength: 0.32 }),
+    bill: createDaggerBill(1.8, 0.48, '#6ca4cc', { tip: BLACK, tipLength: 0.32 }),
     eye: YELLOW_EYE,
     legs: { color: '#d0a860' },
     upperparts: '#c89c6c',
@@ -221,7 +204,7 @@ export const figures: Figure[] = [
     tail: WHITE,
     marks: [
       createLores('#a4c470'),
-      ...createSeries(4, (t) => `0.4,${-0.5 + 0.4 * t} 1.3,${-0.1 + 0.5 * t} ${2.3 - 0.7 * t},${1 + 0.5 * t}`).flatMap(
+      ...sampleRange(4, (t) => `0.4,${-0.5 + 0.4 * t} 1.3,${-0.1 + 0.5 * t} ${2.3 - 0.7 * t},${1 + 0.5 * t}`).flatMap(
         (shaft) => [headFront.drawStroke(shaft, 0.17, '#33281e'), headFront.drawStroke(shaft, 0.1, WHITE)],
       ),
     ],
@@ -231,7 +214,7 @@ export const figures: Figure[] = [
     speciesId: 'ardea-alba',
     plan: egret,
     proportions: { neck: 1.14, legLength: 1.04 },
-    bill: createBill(3.3, 0.64, '#f0bc28'),
+    bill: createDaggerBill(3.3, 0.64, '#f0bc28'),
     legs: { color: '#33312e', feathering: 0.2 },
     marks: [createLores('#bcd060'), head.drawStroke('-1.1,0.1 -0.5,0.12 0,0.14', 0.06, '#77786a')],
   },
@@ -239,7 +222,7 @@ export const figures: Figure[] = [
     ...CATTLE_EGRET,
     speciesId: 'ardea-ibis',
     proportions: { head: 1.25, neck: 0.76, legLength: 0.74 },
-    bill: createBill(1.6, 0.58, '#f0b030'),
+    bill: createDaggerBill(1.6, 0.58, '#f0b030'),
     regions: { crown: softenEdge('#eebc74') },
     marks: [
       ...createBackPlumes('#f0cc94'),
@@ -251,7 +234,7 @@ export const figures: Figure[] = [
     ...CATTLE_EGRET,
     speciesId: 'ardea-coromanda',
     proportions: { head: 1.2, neck: 0.8, legLength: 0.8 },
-    bill: createBill(1.9, 0.58, '#f0a830'),
+    bill: createDaggerBill(1.9, 0.58, '#f0a830'),
     regions: { hood: softenEdge('#e8a444'), neck: diffuseEdge('#e8a444') },
     marks: [createLores('#e6d060'), ...createBreastPlumes('#e8a444'), ...createBackPlumes('#e6ac58')],
   },
@@ -259,7 +242,7 @@ export const figures: Figure[] = [
     speciesId: 'ardea-purpurea',
     plumage: 'adult',
     plan: egret,
-    bill: createBill(3.6, 0.58, '#d8a838'),
+    bill: createDaggerBill(3.6, 0.58, '#d8a838'),
     eye: YELLOW_EYE,
     legs: { color: '#a48844', thigh: '#a85c30', feathering: 0.25 },
     upperparts: '#5e606c',
@@ -290,7 +273,7 @@ export const figures: Figure[] = [
   {
     ...GREY_HERON,
     plumage: 'adult',
-    bill: createBill(3, 0.64, '#d9a83e'),
+    bill: createDaggerBill(3, 0.64, '#d9a83e'),
     upperparts: '#939da6',
     underparts: '#efefeb',
     regions: { neck: '#cfcfd0', foreneck: '#f6f6f2', head: '#f8f8f5' },
@@ -312,7 +295,7 @@ export const figures: Figure[] = [
   {
     ...GREY_HERON,
     plumage: 'juvenile',
-    bill: createBill(2.9, 0.62, '#66645c', { lowerColor: '#cbb860' }),
+    bill: createDaggerBill(2.9, 0.62, '#66645c', { lowerColor: '#cbb860' }),
     upperparts: '#858a90',
     underparts: '#d8d8d4',
     regions: { neck: '#a2a5a8', foreneck: '#e2e2de', head: '#b4b6b8', throat: '#efefeb', crown: '#565a62' },

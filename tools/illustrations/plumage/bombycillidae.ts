@@ -1,6 +1,6 @@
 import { waxwing } from '../bodyPlans/waxwing';
 import type { Figure, Mark, Point } from '../core/types';
-import { createHeadPatch, createHeadStripe } from '../passerineParts';
+import { head } from './shared/marks';
 
 const BERRY_CENTERS: Point[] = [
   [212, 600],
@@ -54,9 +54,9 @@ export const figures: Figure[] = [
         pattern: { kind: 'streaks', color: '#a97f66', size: 0.7, weight: 0.5, opacity: 0.4 },
       },
       { frame: 'head', ellipse: [-0.4, 0.3, 0.42, 0.24], color: '#cd8555', edge: 'soft' },
-      createHeadStripe('-1.15,-0.04 -0.4,-0.16 0.15,-0.3 0.66,-0.54', [0.24, 0.34, 0.2, 0.03], '#17161a'),
-      createHeadPatch('-1.3,0.14! -0.86,0.2 -0.56,0.56 -0.56,0.9 -1.3,1!', '#17161a'),
-      createHeadStripe('-0.94,0.17 -0.72,0.26 -0.54,0.42', 0.09, '#fbfaf6'),
+      head.drawStroke('-1.15,-0.04 -0.4,-0.16 0.15,-0.3 0.66,-0.54', [0.24, 0.34, 0.2, 0.03], '#17161a'),
+      head.fillPolygon('-1.3,0.14! -0.86,0.2 -0.56,0.56 -0.56,0.9 -1.3,1!', '#17161a'),
+      head.drawStroke('-0.94,0.17 -0.72,0.26 -0.54,0.42', 0.09, '#fbfaf6'),
       { frame: 'wing', polygon: '0.61,0.2! 0.69,0! 0.74,0! 0.67,0.21!', color: '#dc2f24' },
       { frame: 'wing', stroke: '0.68,0.25 0.84,0.15 0.98,0.03', width: 9, color: '#f5d126' },
       ...ROWAN_BERRIES,

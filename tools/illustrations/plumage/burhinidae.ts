@@ -1,7 +1,8 @@
 import { stoneCurlew } from '../bodyPlans/stoneCurlew';
 import type { Figure } from '../core/types';
-import { createLegs, createStreakedRegions, createStreaks, createWingStroke } from './shared/waderMarks';
-import { BLACK, head, WHITE } from './shared/waterbirdMarks';
+import { head } from './shared/marks';
+import { BLACK, createStreaks, WHITE } from './shared/paints';
+import { createStreakedRegions, createWaderLegs, createWingStroke } from './shared/waders';
 
 export const figures: Figure[] = [
   {
@@ -10,7 +11,7 @@ export const figures: Figure[] = [
     plan: stoneCurlew,
     bill: { shape: 'plover', length: 0.95, depth: 0.42, color: '#e8cb38', tip: BLACK, tipLength: 0.55 },
     eye: { iris: '#f5d326' },
-    legs: createLegs('#dcc455', 0.27),
+    legs: createWaderLegs('#dcc455', 0.27),
     upperparts: '#bca37a',
     underparts: '#f3ecdc',
     regions: {

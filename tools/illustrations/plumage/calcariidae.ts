@@ -1,17 +1,9 @@
 import { groundBunting } from '../bodyPlans/groundBunting';
 import type { Figure } from '../core/types';
-import {
-  BLACK,
-  createBarredWing,
-  createBodyPatch,
-  createConicalBill,
-  createEarCovertBorder,
-  createFlankStreaks,
-  createHeadStripe,
-  createMantleStreaks,
-  createStreakedPaint,
-  WHITE,
-} from '../passerineParts';
+import { createConicalBill } from './shared/bills';
+import { body, head } from './shared/marks';
+import { createFaintStreaks, SOFT_BLACK, softenEdge, WARM_WHITE } from './shared/paints';
+import { createBarredWing, createEarCovertBorder, createFlankStreaks, createMantleStreaks } from './shared/songbirds';
 
 const summerSnowBunting: Figure = {
   speciesId: 'plectrophenax-nivalis',
@@ -19,17 +11,17 @@ const summerSnowBunting: Figure = {
   plan: groundBunting,
   bill: createConicalBill(0.42, 0.37, '#222124'),
   legs: { color: '#222124' },
-  upperparts: WHITE,
-  underparts: WHITE,
+  upperparts: WARM_WHITE,
+  underparts: WARM_WHITE,
   wing: {
-    all: BLACK,
-    coverts: WHITE,
-    secondaries: WHITE,
-    primaryCoverts: { color: WHITE, tip: BLACK, tipLength: 0.2 },
-    primaries: { color: BLACK, base: WHITE, baseLength: 0.38 },
+    all: SOFT_BLACK,
+    coverts: WARM_WHITE,
+    secondaries: WARM_WHITE,
+    primaryCoverts: { color: WARM_WHITE, tip: SOFT_BLACK, tipLength: 0.2 },
+    primaries: { color: SOFT_BLACK, base: WARM_WHITE, baseLength: 0.38 },
   },
-  tail: { color: BLACK, outer: WHITE, outerCount: 3 },
-  marks: [createBodyPatch('2.1,-0.1! 2.15,0.2 2.5,0.42! 4.8,0.42! 4.9,-0.1!', BLACK)],
+  tail: { color: SOFT_BLACK, outer: WARM_WHITE, outerCount: 3 },
+  marks: [body.fillPolygon('2.1,-0.1! 2.15,0.2 2.5,0.42! 4.8,0.42! 4.9,-0.1!', SOFT_BLACK)],
 };
 const maleLongspur: Figure = {
   speciesId: 'calcarius-lapponicus',
@@ -37,18 +29,18 @@ const maleLongspur: Figure = {
   plan: groundBunting,
   setting: 'grass',
   proportions: { wingLength: 0.97 },
-  bill: { ...createConicalBill(0.46, 0.4, '#ecc63e'), tip: BLACK, tipLength: 0.2 },
+  bill: { ...createConicalBill(0.46, 0.4, '#ecc63e'), tip: SOFT_BLACK, tipLength: 0.2 },
   legs: { color: '#2e2826' },
   upperparts: '#a58a5e',
-  underparts: WHITE,
+  underparts: WARM_WHITE,
   wing: createBarredWing('#30271f', '#b08350', '#ece0c6'),
-  tail: { color: '#332b25', edge: '#a58a5e', outer: WHITE },
+  tail: { color: '#332b25', edge: '#a58a5e', outer: WARM_WHITE },
   marks: [
     ...createMantleStreaks('#231d18', 9, '#ead9b4'),
-    ...createFlankStreaks(BLACK, 8).slice(0, 9),
-    createBodyPatch('0.8,-0.1! 0.9,0.4! 2,0.42! 2.15,-0.1!', '#ac4a20'),
-    createBodyPatch('-1,-1! 0.9,-1! 0.95,0.3 1.4,0.5 2.3,0.56 2.55,0.76 2.5,1.1! -1,2!', BLACK),
-    createHeadStripe('-0.28,-0.26 0.3,-0.24 0.62,0.15 0.52,0.7 0.75,1.3', [0.08, 0.2, 0.2, 0.22, 0.26, 0.2], '#f7f1de'),
+    ...createFlankStreaks(SOFT_BLACK, 8).slice(0, 9),
+    body.fillPolygon('0.8,-0.1! 0.9,0.4! 2,0.42! 2.15,-0.1!', '#ac4a20'),
+    body.fillPolygon('-1,-1! 0.9,-1! 0.95,0.3 1.4,0.5 2.3,0.56 2.55,0.76 2.5,1.1! -1,2!', SOFT_BLACK),
+    head.drawStroke('-0.28,-0.26 0.3,-0.24 0.62,0.15 0.52,0.7 0.75,1.3', [0.08, 0.2, 0.2, 0.22, 0.26, 0.2], '#f7f1de'),
   ],
 };
 
@@ -69,12 +61,12 @@ export const figures: Figure[] = [
     },
     wing: {
       ...summerSnowBunting.wing,
-      tertials: { color: BLACK, edge: '#bf8446', edgeWidth: 5 },
-      primaries: { color: BLACK, edge: '#d6d0c4', edgeWidth: 1.2 },
+      tertials: { color: SOFT_BLACK, edge: '#bf8446', edgeWidth: 5 },
+      primaries: { color: SOFT_BLACK, edge: '#d6d0c4', edgeWidth: 1.2 },
     },
     marks: [
       ...createMantleStreaks('#33291f', 8),
-      createBodyPatch('1.8,0.5 2.3,0.5 2.4,0.75 2.2,0.92 1.95,0.75', '#d6a062', 'soft'),
+      body.fillPolygon('1.8,0.5 2.3,0.5 2.4,0.75 2.2,0.92 1.95,0.75', softenEdge('#d6a062')),
     ],
   },
   maleLongspur,
@@ -87,13 +79,16 @@ export const figures: Figure[] = [
       nape: '#ad6c3c',
       face: '#d2a468',
       earCoverts: '#bf8a50',
-      crown: createStreakedPaint('#6a5236', BLACK),
+      crown: createFaintStreaks('#6a5236', SOFT_BLACK),
       crownStripe: '#d6bc8c',
       supercilium: '#e2c490',
       submoustachial: '#f2e8d2',
       malar: '#2c2520',
     },
-    wing: { ...maleLongspur.wing, greaterCoverts: { color: '#a85428', edge: '#b86a34', tip: WHITE, tipLength: 0.1 } },
+    wing: {
+      ...maleLongspur.wing,
+      greaterCoverts: { color: '#a85428', edge: '#b86a34', tip: WARM_WHITE, tipLength: 0.1 },
+    },
     marks: [
       ...createMantleStreaks('#231d18', 9, '#ead9b4'),
       ...createFlankStreaks('#3d3026'),

@@ -2,17 +2,10 @@ import { bunting } from '../bodyPlans/bunting';
 import { finch } from '../bodyPlans/finch';
 import { heavyFinch } from '../bodyPlans/heavyFinch';
 import type { Figure } from '../core/types';
-import {
-  BLACK,
-  createBarredWing,
-  createBodyPatch,
-  createConicalBill,
-  createCrownPeak,
-  createHeadPatch,
-  createMantleStreaks,
-  createPlainWing,
-  WHITE,
-} from '../passerineParts';
+import { createConicalBill } from './shared/bills';
+import { body, head } from './shared/marks';
+import { SOFT_BLACK, WARM_WHITE } from './shared/paints';
+import { createBarredWing, createCrownPeak, createMantleStreaks, createPlainWing } from './shared/songbirds';
 
 const passerinaBase = {
   plan: finch,
@@ -30,18 +23,18 @@ export const figures: Figure[] = [
     proportions: { head: 0.9, tailLength: 1.25, tailShape: 'square' },
     bill: { shape: 'stout', length: 0.58, depth: 0.62, color: '#e6d6c6' },
     legs: { color: '#6d727c' },
-    upperparts: BLACK,
-    underparts: WHITE,
-    regions: { rump: WHITE, uppertailCoverts: BLACK, hood: BLACK },
+    upperparts: SOFT_BLACK,
+    underparts: WARM_WHITE,
+    regions: { rump: WARM_WHITE, uppertailCoverts: SOFT_BLACK, hood: SOFT_BLACK },
     wing: {
       all: '#1e1e22',
-      medianCoverts: WHITE,
-      greaterCoverts: { color: '#1e1e22', tip: WHITE, tipLength: 0.14 },
-      tertials: { color: '#1e1e22', tip: WHITE, tipLength: 0.08 },
-      primaries: { color: '#1e1e22', base: WHITE, baseLength: 0.45 },
+      medianCoverts: WARM_WHITE,
+      greaterCoverts: { color: '#1e1e22', tip: WARM_WHITE, tipLength: 0.14 },
+      tertials: { color: '#1e1e22', tip: WARM_WHITE, tipLength: 0.08 },
+      primaries: { color: '#1e1e22', base: WARM_WHITE, baseLength: 0.45 },
     },
-    tail: BLACK,
-    marks: [createBodyPatch('1.7,1.1! 1.72,0.58! 2.3,0.68 2.7,0.88 3.3,1! 3.3,1.1!', '#de2848')],
+    tail: SOFT_BLACK,
+    marks: [body.fillPolygon('1.7,1.1! 1.72,0.58! 2.3,0.68 2.7,0.88 3.3,1! 3.3,1.1!', '#de2848')],
   },
   {
     ...passerinaBase,
@@ -58,9 +51,9 @@ export const figures: Figure[] = [
     speciesId: 'passerina-amoena',
     plumage: 'male',
     upperparts: '#3d84b4',
-    underparts: WHITE,
+    underparts: WARM_WHITE,
     regions: { rump: '#45b0e4', flanks: '#efd6b4', breast: '#e08c44', hood: '#36a6e0', lores: '#1c2636' },
-    wing: { ...createBarredWing('#252c38', '#4a90bc', WHITE, '#3d9ad0'), medianCoverts: WHITE },
+    wing: { ...createBarredWing('#252c38', '#4a90bc', WARM_WHITE, '#3d9ad0'), medianCoverts: WARM_WHITE },
     tail: { color: '#252c38', edge: '#4288b4' },
     marks: createMantleStreaks('#34566e', 5),
   },
@@ -72,7 +65,7 @@ export const figures: Figure[] = [
     bill: createConicalBill(0.6, 0.6, '#33363f', '#b0b8c4'),
     upperparts: '#2c48a4',
     underparts: '#3052b4',
-    regions: { lores: BLACK, chin: BLACK },
+    regions: { lores: SOFT_BLACK, chin: SOFT_BLACK },
     wing: {
       ...createBarredWing('#21242f', '#44548a', '#b9783e', '#2c48a4'),
       medianCoverts: '#a6502a',
@@ -95,7 +88,7 @@ export const figures: Figure[] = [
       tertials: { color: '#477a3a', edge: '#74ac44' },
     },
     tail: { color: '#54403f', edge: '#8a4e48' },
-    marks: [createBodyPatch('-1,-1! 1.9,-1! 1.95,0.35 1.8,0.66 1,0.78 0,0.8 -1,0.8!', '#3450c8')],
+    marks: [body.fillPolygon('-1,-1! 1.9,-1! 1.95,0.35 1.8,0.66 1,0.78 0,0.8 -1,0.8!', '#3450c8')],
   },
   {
     speciesId: 'cardinalis-cardinalis',
@@ -118,7 +111,7 @@ export const figures: Figure[] = [
     tail: { color: '#9a2a2a', edge: '#c03a36' },
     marks: [
       createCrownPeak('#dc2828', 1.5),
-      createHeadPatch('-1.3,-0.42! -0.8,-0.34 -0.22,-0.24 -0.3,0.1 -0.46,0.5 -0.5,0.98 -1.3,1.05!', BLACK),
+      head.fillPolygon('-1.3,-0.42! -0.8,-0.34 -0.22,-0.24 -0.3,0.1 -0.46,0.5 -0.5,0.98 -1.3,1.05!', SOFT_BLACK),
     ],
   },
 ];

@@ -1,6 +1,6 @@
 import { soaringEagle } from '../bodyPlans/soaringRaptors';
 import type { Figure } from '../core/types';
-import { createTuckedFeet } from '../raptorParts';
+import { createTuckedFeet } from './shared/raptors';
 
 export const figures: Figure[] = [
   {

@@ -1,7 +1,9 @@
 import { treecreeper } from '../bodyPlans/treecreeper';
 import type { Color, Figure, Mark } from '../core/types';
-import { createHeadStripe } from '../passerineParts';
-import { createBodyStreaks, createStreaks, createSupercilium, createWarblerBill } from '../songbirdParts';
+import { createWarblerBill } from './shared/bills';
+import { head } from './shared/marks';
+import { createBoldStreaks } from './shared/paints';
+import { createBodyStreaks, createSupercilium } from './shared/songbirds';
 
 const BASE = {
   plan: treecreeper,
@@ -44,7 +46,7 @@ export const figures: Figure[] = [
     bill: { ...createWarblerBill(0.98, 0.18, '#dcc3ac'), curve: 0.24 },
     upperparts: '#86643f',
     underparts: '#fcfbf7',
-    regions: { rump: '#b97d40', earCoverts: createStreaks('#6f5336', '#e6d9bd', 0.35) },
+    regions: { rump: '#b97d40', earCoverts: createBoldStreaks('#6f5336', '#e6d9bd', 0.35) },
     marks: [...createMottledBack('#f5eedb'), createSupercilium('#ffffff', 0.85, 0.26)],
   },
   {
@@ -59,8 +61,8 @@ export const figures: Figure[] = [
       flanks: '#b99e78',
       vent: '#bfa37c',
       throat: '#faf8f2',
-      earCoverts: createStreaks('#62513d', '#cfc2a8', 0.35),
+      earCoverts: createBoldStreaks('#62513d', '#cfc2a8', 0.35),
     },
-    marks: [...createMottledBack('#d3c7ae'), createHeadStripe('-0.5,-0.34 0,-0.37 0.55,-0.24', 0.13, '#d9ceb8')],
+    marks: [...createMottledBack('#d3c7ae'), head.drawStroke('-0.5,-0.34 0,-0.37 0.55,-0.24', 0.13, '#d9ceb8')],
   },
 ];

@@ -1,6 +1,7 @@
 import { whitethroat } from '../bodyPlans/whitethroat';
 import type { Figure } from '../core/types';
-import { createFringedWing, createSupercilium, createWarblerBill } from '../songbirdParts';
+import { createWarblerBill } from './shared/bills';
+import { createFringedWing, createSupercilium } from './shared/songbirds';
 
 export const figures: Figure[] = [
   {

@@ -1,20 +1,25 @@
 import { lapwing } from '../bodyPlans/lapwing';
 import { largePlover } from '../bodyPlans/largePlover';
 import { smallPlover } from '../bodyPlans/smallPlover';
-import type { Bill, Color, Figure, Mark } from '../core/types';
+import type { Bill, Color, Figure, FigureBase, Mark } from '../core/types';
+import { body, head, headBehind, plan } from './shared/marks';
 import {
+  BLACK,
   createBars,
   createChevrons,
-  createEyeLine,
-  createLegs,
   createMottling,
-  createNotchedWing,
-  createPlainWing,
   createSpots,
+  diffuseEdge,
+  softenEdge,
+  WHITE,
+} from './shared/paints';
+import {
+  createEyeLine,
+  createNotchedWing,
+  createPlainWaderWing,
   createStreakedRegions,
-  type FigureBase,
-} from './shared/waderMarks';
-import { BLACK, body, diffuseEdge, head, headBehind, plan, softenEdge, WHITE } from './shared/waterbirdMarks';
+  createWaderLegs,
+} from './shared/waders';
 
 const SAND = '#a08d72';
 const createPloverBill = (length: number, depth = 0.27): Bill => ({ shape: 'plover', length, depth, color: BLACK });
@@ -32,11 +37,11 @@ const SMALL_PLOVER: FigureBase = {
   plan: smallPlover,
   proportions: { head: 1.06 },
   bill: createPloverBill(0.52),
-  legs: createLegs('#ec9326', 0.34),
+  legs: createWaderLegs('#ec9326', 0.34),
   upperparts: SAND,
   underparts: WHITE,
   regions: { cap: SAND, throat: WHITE },
-  wing: createPlainWing(SAND, '#b5a48a'),
+  wing: createPlainWaderWing(SAND, '#b5a48a'),
   tail: { color: '#5d5042', outer: WHITE },
 };
 const createSandPloverMarks = (bandColor: Color, bandEnd: number): Mark[] => [
@@ -48,7 +53,7 @@ const createSandPloverMarks = (bandColor: Color, bandEnd: number): Mark[] => [
 ];
 const SAND_PLOVER: FigureBase = {
   ...SMALL_PLOVER,
-  legs: createLegs('#4a4c48', 0.32),
+  legs: createWaderLegs('#4a4c48', 0.32),
   proportions: { legLength: 1.15 },
   regions: { cap: SAND, nape: '#cf9257', forehead: '#cf9257' },
 };
@@ -68,7 +73,7 @@ const createBlackUnderparts = (end: number, borderWidth: number): Mark[] => [
 const GOLDEN_PLOVER: FigureBase = {
   plan: largePlover,
   bill: createPloverBill(0.7, 0.28),
-  legs: createLegs('#3d3f42', 0.32),
+  legs: createWaderLegs('#3d3f42', 0.32),
   upperparts: '#c7a343',
   underparts: WHITE,
   regions: {
@@ -82,7 +87,7 @@ const GOLDEN_PLOVER: FigureBase = {
 const LAPWING: FigureBase = {
   plan: lapwing,
   bill: createPloverBill(0.68),
-  legs: createLegs('#9c5650', 0.33),
+  legs: createWaderLegs('#9c5650', 0.33),
   upperparts: '#35614c',
   underparts: WHITE,
   regions: { head: '#f1eee6', neck: '#f1eee6', hindneck: '#9a9c88', undertailCoverts: '#cf7e3c' },
@@ -111,10 +116,10 @@ const DOTTEREL: FigureBase = {
   plan: largePlover,
   proportions: { neck: 0.86, legLength: 0.88, head: 1.05 },
   bill: createPloverBill(0.52, 0.22),
-  legs: createLegs('#cfae55', 0.35),
+  legs: createWaderLegs('#cfae55', 0.35),
   upperparts: '#847c6e',
   underparts: WHITE,
-  wing: createPlainWing('#776d5d', '#d6b47c'),
+  wing: createPlainWaderWing('#776d5d', '#d6b47c'),
   tail: { color: '#5d5548', tip: WHITE },
 };
 const DOTTEREL_SUPERCILIUM = head.drawStroke(
@@ -191,7 +196,7 @@ export const figures: Figure[] = [
     ...GOLDEN_PLOVER,
     bill: createPloverBill(0.84, 0.28),
     proportions: { plumpness: 0.92, wingProjection: 0.12, wingLength: 0.97, legLength: 1.16 },
-    legs: createLegs('#55585c', 0.24),
+    legs: createWaderLegs('#55585c', 0.24),
     wing: { ...GOLDEN_PLOVER.wing, coverts: { color: '#35302a', notches: '#f0ead6', barCount: 3, barWidth: 0.55 } },
     marks: [
       ...createBlackUnderparts(620, 28),
@@ -224,7 +229,7 @@ export const figures: Figure[] = [
     plumage: 'juvenile',
     ...DOTTEREL,
     underparts: '#e8d6b0',
-    wing: createPlainWing('#40362b', '#ecd9ac'),
+    wing: createPlainWaderWing('#40362b', '#ecd9ac'),
     regions: { ...createStreakedRegions('#cdb78e', '#7a6848', '#40362b'), throat: '#eee2c4' },
     marks: [DOTTEREL_BREAST_LINE, { ...DOTTEREL_SUPERCILIUM, color: '#f4e8c8' }],
   },
@@ -246,8 +251,8 @@ export const figures: Figure[] = [
     speciesId: 'charadrius-hiaticula',
     plumage: 'juvenile',
     ...SMALL_PLOVER,
-    legs: createLegs('#c9a050', 0.34),
-    wing: createPlainWing('#97846a', '#e0d3b8'),
+    legs: createWaderLegs('#c9a050', 0.34),
+    wing: createPlainWaderWing('#97846a', '#e0d3b8'),
     marks: [
       WHITE_COLLAR,
       body.fillPolygon('1.42,-0.2! 1.5,0.5 1.7,0.95! 2.2,0.65 1.9,0.25 1.7,-0.2!', '#76644e'),
@@ -263,7 +268,7 @@ export const figures: Figure[] = [
     proportions: { plumpness: 0.92, head: 0.98, wingProjection: 0.1, legLength: 1.06, legThickness: 0.85 },
     bill: createPloverBill(0.56, 0.21),
     eye: { ring: '#f7d117', ringWidth: 0.5 },
-    legs: createLegs('#cba995', 0.3),
+    legs: createWaderLegs('#cba995', 0.3),
     marks: [
       WHITE_COLLAR,
       createBreastBand(BLACK, 2),
@@ -302,10 +307,10 @@ export const figures: Figure[] = [
     proportions: { legLength: 1.4, neck: 1.1 },
     bill: { ...createPloverBill(1, 0.3), color: '#eec622', tip: BLACK, tipLength: 0.32 },
     eye: { iris: '#c22a1e', ring: '#eec622' },
-    legs: createLegs('#e9c226', 0.24),
+    legs: createWaderLegs('#e9c226', 0.24),
     upperparts: '#97836a',
     regions: { head: '#9aa0a8', neck: '#9aa0a8' },
-    wing: { ...createPlainWing('#97836a', undefined, BLACK), secondaries: WHITE },
+    wing: { ...createPlainWaderWing('#97836a', undefined, BLACK), secondaries: WHITE },
     marks: [
       body.fillBox([1.9, 0.42, 2.5, 1.2], '#9aa0a8'),
       body.drawStroke('2.35,0.44 2.55,0.7 2.58,1.1', [8, 30, 34], BLACK),
@@ -316,10 +321,10 @@ export const figures: Figure[] = [
     plumage: 'summer',
     ...LAPWING,
     proportions: { legLength: 1.22, neck: 1.08, plumpness: 0.94 },
-    legs: createLegs('#2a2a2c', 0.27),
+    legs: createWaderLegs('#2a2a2c', 0.27),
     upperparts: '#a29682',
     regions: { breast: '#a8a090', flanks: '#a09888', neck: '#b9ad96', head: '#e2cb9c', chin: WHITE, crown: BLACK },
-    wing: { ...createPlainWing('#a29682', undefined, BLACK), secondaries: WHITE },
+    wing: { ...createPlainWaderWing('#a29682', undefined, BLACK), secondaries: WHITE },
     marks: [
       body.fillBox([3, 0.55, 4.3, 1.2], softenEdge('#241e1c')),
       body.fillBox([4.2, 0.6, 4.7, 1.2], '#8f4524'),
@@ -335,10 +340,10 @@ export const figures: Figure[] = [
     proportions: { legLength: 1.55, neck: 1.12, plumpness: 0.86, head: 0.94 },
     bill: createPloverBill(0.9),
     eye: { iris: '#8a2a1c' },
-    legs: createLegs('#f2cd1c', 0.2),
+    legs: createWaderLegs('#f2cd1c', 0.2),
     upperparts: '#ab9788',
     regions: { belly: '#eed9c2', breast: '#a29ea2', neck: '#b8aaa0', head: '#c6b8aa', face: '#e8e0d4' },
-    wing: { ...createPlainWing('#ab9788', undefined, BLACK), secondaries: WHITE, primaryCoverts: WHITE },
+    wing: { ...createPlainWaderWing('#ab9788', undefined, BLACK), secondaries: WHITE, primaryCoverts: WHITE },
     tail: WHITE,
   },
   {
@@ -348,7 +353,7 @@ export const figures: Figure[] = [
     plan: largePlover,
     proportions: { plumpness: 0.86, wingLength: 1.04, legLength: 1.08 },
     bill: createPloverBill(0.72, 0.22),
-    legs: createLegs('#a39d78', 0.27),
+    legs: createWaderLegs('#a39d78', 0.27),
     regions: { hindneck: SAND, face: WHITE, throat: WHITE, crown: SAND, forehead: WHITE },
     marks: [
       body.fillPolygon('1.6,0.35! 1.55,1.2! 2.5,1.2! 2.4,0.4!', '#b85c2a'),
@@ -363,7 +368,7 @@ export const figures: Figure[] = [
     plan: largePlover,
     proportions: { plumpness: 0.86, neck: 1.15, head: 0.92, wingLength: 1.06, legLength: 1.22 },
     bill: createPloverBill(0.76, 0.23),
-    legs: createLegs('#dcb070', 0.24),
+    legs: createWaderLegs('#dcb070', 0.24),
     regions: { head: '#f7f2e6', neck: '#f3e6cc' },
     marks: [
       head.fillEllipse([0.35, -0.8, 0.7, 0.36], softenEdge('#b8a688')),
@@ -399,9 +404,9 @@ export const figures: Figure[] = [
     ...SAND_PLOVER,
     bill: createPloverBill(0.92, 0.32),
     proportions: { legLength: 1.3, head: 1.03 },
-    legs: createLegs('#9a9870', 0.27),
+    legs: createWaderLegs('#9a9870', 0.27),
     upperparts: '#b29e80',
-    wing: createPlainWing('#b29e80', '#d2b58a'),
+    wing: createPlainWaderWing('#b29e80', '#d2b58a'),
     marks: [
       ...createSandPloverMarks('#d2823f', 2.1),
       WHITE_FOREHEAD,
@@ -415,10 +420,10 @@ export const figures: Figure[] = [
     ...SMALL_PLOVER,
     proportions: { wingLength: 0.94, tailLength: 0.8, legLength: 1.12 },
     bill: createPloverBill(0.58, 0.21),
-    legs: createLegs('#2c2d30', 0.3),
+    legs: createWaderLegs('#2c2d30', 0.3),
     upperparts: '#bba98e',
     regions: { cheek: WHITE, cap: '#cb965c' },
-    wing: createPlainWing('#bba98e', '#cfc0a8'),
+    wing: createPlainWaderWing('#bba98e', '#cfc0a8'),
     marks: [
       WHITE_COLLAR,
       WHITE_FOREHEAD,

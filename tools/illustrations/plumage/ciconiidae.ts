@@ -1,7 +1,9 @@
 import { stork } from '../bodyPlans/stork';
+import { sampleRange } from '../core/geometry';
 import type { Figure } from '../core/types';
-import { createHood } from './shared/duckMarks';
-import { BLACK, WHITE, body, createSeries, diffuseEdge, head, planBehind } from './shared/waterbirdMarks';
+import { createHood } from './shared/ducks';
+import { body, head, planBehind } from './shared/marks';
+import { BLACK, diffuseEdge, WHITE } from './shared/paints';
 
 const RED = '#dc3a28';
 const STORK = {
@@ -12,7 +14,7 @@ const STORK = {
   underparts: WHITE,
 } as const;
 const createNeckPlumes = (color: string) =>
-  createSeries(4, (t) =>
+  sampleRange(4, (t) =>
     planBehind.drawStroke(
       `${318 + 10 * t},${230 + 40 * t} ${306 + 18 * t},${290 + 30 * t} ${310 + 34 * t},${336 + 36 * t}`,
       16,

@@ -1,7 +1,7 @@
 import { dipper } from '../bodyPlans/dipper';
 import type { Figure } from '../core/types';
-import { createHeadStripe } from '../passerineParts';
-import { createFringedWing } from '../songbirdParts';
+import { head } from './shared/marks';
+import { createFringedWing } from './shared/songbirds';
 
 export const figures: Figure[] = [
   {
@@ -25,7 +25,7 @@ export const figures: Figure[] = [
         polygon: '180,236! 224,250 280,278 326,318 338,380 318,440 280,480! 170,440!',
         color: '#fcfbf7',
       },
-      createHeadStripe('-0.5,-0.28 -0.36,-0.33 -0.22,-0.28', 0.05, '#eeeae2'),
+      head.drawStroke('-0.5,-0.28 -0.36,-0.33 -0.22,-0.28', 0.05, '#eeeae2'),
     ],
   },
 ];

@@ -1,6 +1,8 @@
 import { reedWarbler } from '../bodyPlans/reedWarbler';
 import type { Figure } from '../core/types';
-import { createFringedWing, createStreaks, createWarblerBill } from '../songbirdParts';
+import { createWarblerBill } from './shared/bills';
+import { createBoldStreaks } from './shared/paints';
+import { createFringedWing } from './shared/songbirds';
 
 export const figures: Figure[] = [
   {
@@ -21,12 +23,12 @@ export const figures: Figure[] = [
     upperparts: '#c9a366',
     underparts: '#f6efdd',
     regions: {
-      mantle: createStreaks('#d1ad70', '#251d17', 1.4, 2.2),
+      mantle: createBoldStreaks('#d1ad70', '#251d17', 1.4, 2.2),
       rump: '#bb7a3c',
       flanks: '#e5c184',
       face: '#e4cda0',
       throat: '#faf6ea',
-      crown: createStreaks('#b58e55', '#251d17', 0.6, 1.9),
+      crown: createBoldStreaks('#b58e55', '#251d17', 0.6, 1.9),
     },
     wing: createFringedWing('#2f251d', '#d3ae70', '#a98551', 3.6),
     tail: { color: '#7a5f40', bands: [[0.74, 0.9, '#201b18']], tip: '#faf8f1', tipLength: 0.1 },

@@ -3,8 +3,9 @@ import { jackdaw } from '../bodyPlans/jackdaw';
 import { jay } from '../bodyPlans/jay';
 import { magpie } from '../bodyPlans/magpie';
 import type { Bill, Figure, Mark, WingPlumage } from '../core/types';
-import { createHeadPatch } from '../passerineParts';
-import { createBodyStreaks, createFringedWing, createStreaks } from '../songbirdParts';
+import { head } from './shared/marks';
+import { createBoldStreaks, softenEdge } from './shared/paints';
+import { createBodyStreaks, createFringedWing } from './shared/songbirds';
 
 const BLACK = '#1a1b22';
 const WHITE = '#f9f8f4';
@@ -91,7 +92,7 @@ export const figures: Figure[] = [
     underparts: '#1b1b25',
     wing: { ...BLACK_WING, coverts: { color: '#24243b', edge: '#434068' } },
     tail: BLACK_WING.all,
-    marks: [createHeadPatch('-1.2,-0.4! -0.8,-0.32 -0.58,-0.04 -0.52,0.3 -0.64,0.66 -1.2,0.7!', '#d5d1c9')],
+    marks: [head.fillPolygon('-1.2,-0.4! -0.8,-0.32 -0.58,-0.04 -0.52,0.3 -0.64,0.66 -1.2,0.7!', '#d5d1c9')],
   },
   {
     speciesId: 'coloeus-monedula',
@@ -105,9 +106,9 @@ export const figures: Figure[] = [
     wing: BLACK_WING,
     tail: BLACK_WING.all,
     marks: [
-      createHeadPatch('0.3,-1! 1.5,-0.6! 1.55,0.6 0.8,1.08 0.05,0.8 -0.12,0.2 0.1,-0.3', '#94979e', 'soft'),
+      head.fillPolygon('0.3,-1! 1.5,-0.6! 1.55,0.6 0.8,1.08 0.05,0.8 -0.12,0.2 0.1,-0.3', softenEdge('#94979e')),
       { frame: 'head', stroke: '1.36,0.62 0.85,1 0.2,1', width: 0.2, color: '#c3c5c9', edge: 'soft' },
-      createHeadPatch('-1.3,0.7! -0.6,0.5 -0.2,0 0.2,-0.38 0.5,-0.8! 0,-1.2! -1.3,-1!', BLACK),
+      head.fillPolygon('-1.3,0.7! -0.6,0.5 -0.2,0 0.2,-0.38 0.5,-0.8! 0,-1.2! -1.3,-1!', BLACK),
       NASAL_BRISTLES,
     ],
   },
@@ -190,7 +191,7 @@ export const figures: Figure[] = [
       rump: WHITE,
       vent: WHITE,
       throat: '#f3ece2',
-      crown: createStreaks('#eadfd3', BLACK, 0.55, 1.5),
+      crown: createBoldStreaks('#eadfd3', BLACK, 0.55, 1.5),
     },
     wing: {
       all: BLACK,
@@ -203,7 +204,7 @@ export const figures: Figure[] = [
       alula: { color: '#7cbff0', bars: '#17305e', barCount: 6 },
     },
     tail: { color: BLACK, edge: '#34353f' },
-    marks: [createHeadPatch('-1,0.14! -0.6,0.18 -0.14,0.5 -0.14,0.76 -0.5,0.62', BLACK)],
+    marks: [head.fillPolygon('-1,0.14! -0.6,0.18 -0.14,0.5 -0.14,0.76 -0.5,0.62', BLACK)],
   },
   {
     speciesId: 'perisoreus-infaustus',

@@ -1,6 +1,7 @@
 import { albatross } from '../bodyPlans/glidingSeabirds';
 import type { BillOutline, Figure } from '../core/types';
-import { bill, BLACK, head, softenEdge, WHITE } from './shared/waterbirdMarks';
+import { bill, head } from './shared/marks';
+import { BLACK, softenEdge, WHITE } from './shared/paints';
 
 const SLATE = '#2e2f35';
 const ALBATROSS_BILL: BillOutline = {

@@ -1,7 +1,7 @@
 import { falcon } from '../bodyPlans/falcon';
 import { hawk } from '../bodyPlans/hawk';
 import type { Color, Figure, Mark } from '../core/types';
-import { RAPTOR_YELLOW, createHookedBill } from '../raptorParts';
+import { createHookedBill, RAPTOR_YELLOW } from './shared/raptors';
 
 const falconEye = { iris: '#24160e', ring: RAPTOR_YELLOW, ringWidth: 0.22 };
 

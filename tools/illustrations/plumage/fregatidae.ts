@@ -1,7 +1,8 @@
 import { frigatebird } from '../bodyPlans/glidingSeabirds';
 import type { Figure } from '../core/types';
-import { HOOKED_SEABIRD_BILL } from './shared/seabirdBills';
-import { BLACK, headFront } from './shared/waterbirdMarks';
+import { HOOKED_SEABIRD_BILL } from './shared/bills';
+import { headFront } from './shared/marks';
+import { BLACK } from './shared/paints';
 
 export const figures: Figure[] = [
   {

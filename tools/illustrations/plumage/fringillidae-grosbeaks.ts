@@ -1,16 +1,9 @@
 import { heavyFinch } from '../bodyPlans/heavyFinch';
 import type { Figure } from '../core/types';
-import {
-  BLACK,
-  createBodyPatch,
-  createBreastStreaks,
-  createConicalBill,
-  createFlankStreaks,
-  createHeadPatch,
-  createPlainWing,
-  createStreakedPaint,
-  WHITE,
-} from '../passerineParts';
+import { createConicalBill } from './shared/bills';
+import { body, head } from './shared/marks';
+import { createFaintStreaks, SOFT_BLACK, softenEdge, WARM_WHITE } from './shared/paints';
+import { createBreastStreaks, createFlankStreaks, createPlainWing } from './shared/songbirds';
 
 const grosbeakBase = {
   plan: heavyFinch,
@@ -43,7 +36,7 @@ const maleCrossbill: Figure = {
     mantle: { color: '#a84430', pattern: { kind: 'mottling', color: '#6b3a2e', opacity: 0.4 } },
     rump: '#e85c36',
     belly: '#d4846a',
-    vent: createStreakedPaint('#d5ccc4', '#6b5c54', 0.9),
+    vent: createFaintStreaks('#d5ccc4', '#6b5c54', 0.9),
     mask: { color: '#7d4638', edge: 'soft', opacity: 0.6 },
   },
   wing: createPlainWing('#433632', '#74503f', '#5c3d34'),
@@ -86,9 +79,9 @@ const maleTwoBarredCrossbill: Figure = {
   wing: {
     all: '#242125',
     lesserCoverts: '#54303a',
-    medianCoverts: { color: '#242125', tip: WHITE, tipLength: 0.55 },
-    greaterCoverts: { color: '#242125', tip: WHITE, tipLength: 0.34 },
-    tertials: { color: '#242125', tip: WHITE, tipLength: 0.1 },
+    medianCoverts: { color: '#242125', tip: WARM_WHITE, tipLength: 0.55 },
+    greaterCoverts: { color: '#242125', tip: WARM_WHITE, tipLength: 0.34 },
+    tertials: { color: '#242125', tip: WARM_WHITE, tipLength: 0.1 },
   },
   tail: '#242125',
 };
@@ -100,7 +93,7 @@ const femaleCrossbillPlumage = {
     mantle: { color: '#7c7e56', pattern: { kind: 'drops', color: '#4f513c', opacity: 0.6 } },
     rump: '#c9c248',
     belly: '#c0bea4',
-    vent: createStreakedPaint('#d5d2c4', '#66645a', 0.9),
+    vent: createFaintStreaks('#d5d2c4', '#66645a', 0.9),
     throat: { color: '#b4b4a2', edge: 'soft' },
     earCoverts: { color: '#7a7b5c', edge: 'soft' },
     crown: { pattern: { kind: 'streaks', color: '#565840', size: 0.45 } },
@@ -119,7 +112,7 @@ export const figures: Figure[] = [
     eye: { iris: '#b98a62', size: 1.08 },
     upperparts: '#5e3d2a',
     underparts: '#c9a58a',
-    regions: { rump: '#b58450', vent: WHITE, neck: '#c9a58a', hindneck: '#a2a4aa', nape: '#a2a4aa' },
+    regions: { rump: '#b58450', vent: WARM_WHITE, neck: '#c9a58a', hindneck: '#a2a4aa', nape: '#a2a4aa' },
     wing: {
       all: '#1e2236',
       secondaries: '#2c3a68',
@@ -127,14 +120,14 @@ export const figures: Figure[] = [
       medianCoverts: '#efe9de',
       greaterCoverts: { color: '#e8dcc8', outer: '#1e2236', outerCount: 3 },
       tertials: '#94643a',
-      primaries: { color: '#1e2236', bands: [[0.5, 0.6, WHITE]] },
+      primaries: { color: '#1e2236', bands: [[0.5, 0.6, WARM_WHITE]] },
     },
-    tail: { color: '#96693e', tip: WHITE, tipLength: 0.22 },
+    tail: { color: '#96693e', tip: WARM_WHITE, tipLength: 0.22 },
     marks: [
-      createHeadPatch('-1.3,-1! 0.8,-1! 0.82,-0.2 0.55,0.45 -0.1,0.85 -1.3,0.9!', '#cf8e48', 'soft'),
-      createHeadPatch(
+      head.fillPolygon('-1.3,-1! 0.8,-1! 0.82,-0.2 0.55,0.45 -0.1,0.85 -1.3,0.9!', softenEdge('#cf8e48')),
+      head.fillPolygon(
         '-1.3,-0.44! -0.9,-0.36 -0.3,-0.26! -0.32,-0.04 -0.72,0.16 -0.56,0.55 -0.52,0.95 -1.3,1.05!',
-        BLACK,
+        SOFT_BLACK,
       ),
     ],
   },
@@ -146,11 +139,11 @@ export const figures: Figure[] = [
     bill: createConicalBill(0.68, 0.7, '#8fa4a0'),
     upperparts: '#ecc026',
     underparts: '#f2cc26',
-    regions: { rump: '#e9a422', hindneck: '#e9a020', uppertailCoverts: BLACK },
+    regions: { rump: '#e9a422', hindneck: '#e9a020', uppertailCoverts: SOFT_BLACK },
     wing: { all: '#1e1e22' },
     marks: [
-      createBodyPatch('-1,-1! 1.15,-1! 1.2,0.45 1.6,0.7 1.95,1.1! -1,2!', BLACK),
-      createBodyPatch('2.3,0.5! 2.5,0.22 3.3,0.12 4,0.12! 4,0.5!', '#1e1e22'),
+      body.fillPolygon('-1,-1! 1.15,-1! 1.2,0.45 1.6,0.7 1.95,1.1! -1,2!', SOFT_BLACK),
+      body.fillPolygon('2.3,0.5! 2.5,0.22 3.3,0.12 4,0.12! 4,0.5!', '#1e1e22'),
     ],
   },
   {
@@ -161,15 +154,15 @@ export const figures: Figure[] = [
     bill: createConicalBill(0.78, 0.72, '#f4c428'),
     upperparts: '#a3a3a4',
     underparts: '#c6c4c0',
-    regions: { vent: WHITE, flanks: '#c8bba8' },
+    regions: { vent: WARM_WHITE, flanks: '#c8bba8' },
     wing: {
       all: '#1b1f30',
       coverts: '#263560',
       lesserCoverts: '#98989a',
       tertials: '#a59c90',
-      primaries: { color: '#1b1f30', bands: [[0.5, 0.62, WHITE]] },
+      primaries: { color: '#1b1f30', bands: [[0.5, 0.62, WARM_WHITE]] },
     },
-    marks: [createHeadPatch('-1.4,-1.2! 0.6,-1.2! 0.4,-0.45 -0.15,0 -0.55,0.3 -0.7,0.75 -1.4,0.8!', '#17181f')],
+    marks: [head.fillPolygon('-1.4,-1.2! 0.6,-1.2! 0.4,-0.45 -0.15,0 -0.55,0.3 -0.7,0.75 -1.4,0.8!', '#17181f')],
   },
   {
     ...grosbeakBase,
@@ -179,14 +172,14 @@ export const figures: Figure[] = [
     bill: { ...createConicalBill(0.68, 0.66, '#f2bc28'), tip: '#2a2624', tipLength: 0.22 },
     upperparts: '#9a8b7a',
     underparts: '#cdc6bc',
-    regions: { rump: '#b9b6b2', flanks: '#dd9850', vent: WHITE, hindneck: '#aeaaa4' },
+    regions: { rump: '#b9b6b2', flanks: '#dd9850', vent: WARM_WHITE, hindneck: '#aeaaa4' },
     wing: {
       all: '#1b1f30',
-      primaries: { color: '#1b1f30', tip: WHITE, tipLength: 0.18 },
-      primaryCoverts: { color: '#1b1f30', tip: WHITE, tipLength: 0.25 },
-      tertials: { color: '#1b1f30', tip: WHITE, tipLength: 0.08 },
+      primaries: { color: '#1b1f30', tip: WARM_WHITE, tipLength: 0.18 },
+      primaryCoverts: { color: '#1b1f30', tip: WARM_WHITE, tipLength: 0.25 },
+      tertials: { color: '#1b1f30', tip: WARM_WHITE, tipLength: 0.08 },
     },
-    marks: [createHeadPatch('-1.4,-1.2! 0.8,-1.2! 0.62,-0.2 0.3,0.5 -0.4,0.98 -1.4,1.1!', '#17181f')],
+    marks: [head.fillPolygon('-1.4,-1.2! 0.8,-1.2! 0.62,-0.2 0.3,0.5 -0.4,0.98 -1.4,1.1!', '#17181f')],
   },
   maleCrossbill,
   { ...maleCrossbill, ...femaleCrossbillPlumage },

@@ -1,21 +1,16 @@
 import { smallFinch } from '../bodyPlans/smallFinch';
 import type { FeatherStyle, Figure, WingPlumage } from '../core/types';
+import { createConicalBill } from './shared/bills';
+import { body, head } from './shared/marks';
+import { createFaintStreaks, SOFT_BLACK, softenEdge, WARM_WHITE } from './shared/paints';
 import {
-  BLACK,
   createBarredWing,
-  createBodyPatch,
   createBreastStreaks,
-  createConicalBill,
   createFlankStreaks,
-  createHeadPatch,
-  createHeadSpot,
-  createHeadStripe,
   createMantleStreaks,
   createPlainWing,
   createPrimaryPatch,
-  createStreakedPaint,
-  WHITE,
-} from '../passerineParts';
+} from './shared/songbirds';
 
 const yellowBasedTail: FeatherStyle = {
   color: '#2e2d2b',
@@ -73,23 +68,23 @@ const maleSiskin: Figure = {
     face: '#dfd636',
     throat: '#e2d836',
     earCoverts: { color: '#9aa43c', edge: 'soft' },
-    crown: BLACK,
-    chin: BLACK,
+    crown: SOFT_BLACK,
+    chin: SOFT_BLACK,
   },
   wing: {
     all: { color: '#222220', edge: '#b8b84a', edgeWidth: 1.2 },
     lesserCoverts: '#78863a',
     medianCoverts: { color: '#222220', tip: '#d2d23c', tipLength: 0.45 },
     greaterCoverts: { color: '#1c1c1b', tip: '#f0dc2c', tipLength: 0.3 },
-    primaryCoverts: BLACK,
-    alula: BLACK,
+    primaryCoverts: SOFT_BLACK,
+    alula: SOFT_BLACK,
     tertials: { color: '#222220', edge: '#e2e2b0', edgeWidth: 2.8 },
   },
   tail: yellowBasedTail,
   marks: [
     ...createMantleStreaks('#59652a', 4),
     ...createFlankStreaks('#38382e', 5.5),
-    createHeadStripe('-0.3,-0.3 0.3,-0.24 0.75,0.15', 0.2, '#eee03a'),
+    head.drawStroke('-0.3,-0.3 0.3,-0.24 0.75,0.15', 0.2, '#eee03a'),
     createPrimaryPatch('#f0dc2c', 0.07),
   ],
 };
@@ -117,11 +112,11 @@ const maleSerin: Figure = {
     {
       frame: 'head',
       polygon: '-0.45,-1! -0.3,-0.55 0.4,-0.44 0.9,0 1.4,0! 1.2,-1!',
-      ...createStreakedPaint('#a2a044', '#45422a'),
+      ...createFaintStreaks('#a2a044', '#45422a'),
       edge: 'soft',
     },
-    createHeadSpot([-0.25, 0.22, 0.14, 0.09], '#f0dc48', 'soft'),
-    createHeadStripe('-0.85,0.25 -0.4,0.5 0.1,0.56', 0.14, '#94944a'),
+    head.fillEllipse([-0.25, 0.22, 0.14, 0.09], softenEdge('#f0dc48')),
+    head.drawStroke('-0.85,0.25 -0.4,0.5 0.1,0.56', 0.14, '#94944a'),
   ],
 };
 
@@ -138,27 +133,27 @@ const maleLinnet: Figure = {
     rump: '#c4ac8c',
     flanks: '#d2a470',
     hood: { color: '#9b9893', edge: 'soft' },
-    throat: { ...createStreakedPaint('#e6dfd0', '#968a7a', 0.45), edge: 'soft' },
+    throat: { ...createFaintStreaks('#e6dfd0', '#968a7a', 0.45), edge: 'soft' },
   },
   wing: {
     ...createPlainWing('#54402f', '#a87444', '#9c6236'),
-    primaries: { color: '#272424', edge: WHITE, edgeWidth: 2.2 },
+    primaries: { color: '#272424', edge: WARM_WHITE, edgeWidth: 2.2 },
   },
   tail: { color: '#2a2726', edge: '#dedad2' },
   marks: [
     {
       frame: 'body',
       polygon: '1.6,1.1! 1.6,0.7 2,0.54 2.7,0.62 3,0.85 2.9,1.1!',
-      ...createStreakedPaint('#d8343e', '#ec7a78', 0.7),
+      ...createFaintStreaks('#d8343e', '#ec7a78', 0.7),
       edge: 'soft',
     },
-    createHeadPatch('-1.2,-0.3! -0.85,-0.32 -0.45,-0.5 -0.05,-0.62 0.05,-1.1! -1.2,-1!', '#d22a36'),
-    createHeadSpot([-0.15, 0.24, 0.18, 0.1], '#cfcac0', 'soft'),
-    createHeadStripe('-0.75,-0.22 -0.35,-0.35 0.05,-0.28', 0.1, '#d6d1c6'),
+    head.fillPolygon('-1.2,-0.3! -0.85,-0.32 -0.45,-0.5 -0.05,-0.62 0.05,-1.1! -1.2,-1!', '#d22a36'),
+    head.fillEllipse([-0.15, 0.24, 0.18, 0.1], softenEdge('#cfcac0')),
+    head.drawStroke('-0.75,-0.22 -0.35,-0.35 0.05,-0.28', 0.1, '#d6d1c6'),
   ],
 };
 
-const redpollCap = createHeadPatch('-1.1,-0.4! -0.78,-0.36 -0.35,-0.48 0.1,-0.58 0.2,-1.1! -1.1,-1!', '#cf1f32');
+const redpollCap = head.fillPolygon('-1.1,-0.4! -0.78,-0.36 -0.35,-0.48 0.1,-0.58 0.2,-1.1! -1.1,-1!', '#cf1f32');
 const maleRedpoll: Figure = {
   speciesId: 'acanthis-flammea',
   plumage: 'male',
@@ -169,18 +164,18 @@ const maleRedpoll: Figure = {
   upperparts: '#a1917a',
   underparts: '#f4f0e8',
   regions: {
-    rump: createStreakedPaint('#ecdad6', '#7a6a5c', 0.8),
+    rump: createFaintStreaks('#ecdad6', '#7a6a5c', 0.8),
     breast: { color: '#e88c9c', edge: 'diffuse' },
     foreneck: '#e57f90',
-    nape: createStreakedPaint('#b4a794', '#62533f'),
+    nape: createFaintStreaks('#b4a794', '#62533f'),
     face: '#d8cab8',
-    earCoverts: { ...createStreakedPaint('#b9a48e', '#84705a', 0.4), edge: 'soft' },
-    crown: createStreakedPaint('#a1917a', '#4d4033'),
+    earCoverts: { ...createFaintStreaks('#b9a48e', '#84705a', 0.4), edge: 'soft' },
+    crown: createFaintStreaks('#a1917a', '#4d4033'),
     supercilium: '#eee7da',
     lores: { color: '#2c2624', edge: 'soft' },
-    chin: BLACK,
+    chin: SOFT_BLACK,
   },
-  wing: createBarredWing('#3d342d', '#b4a48c', WHITE, '#8a7a64'),
+  wing: createBarredWing('#3d342d', '#b4a48c', WARM_WHITE, '#8a7a64'),
   tail: { color: '#3d342d', edge: '#a89a84' },
   marks: [...createMantleStreaks('#40352b', 7, '#e6decd'), ...createFlankStreaks('#54473b', 6), redpollCap],
 };
@@ -192,16 +187,16 @@ const goldfinchBase = {
   bill: { ...createConicalBill(0.66, 0.41, '#ead8c8'), tip: '#54463f', tipLength: 0.18 },
   legs: { color: '#cfa692' },
   wing: {
-    all: { color: BLACK, tip: WHITE, tipLength: 0.05 },
-    coverts: BLACK,
-    alula: BLACK,
-    primaryCoverts: BLACK,
-    greaterCoverts: { color: '#f8d518', base: BLACK, baseLength: 0.4 },
-    secondaries: { color: BLACK, base: '#f8d518', baseLength: 0.4, tip: WHITE, tipLength: 0.06 },
-    primaries: { color: BLACK, base: '#f8d518', baseLength: 0.5, tip: WHITE, tipLength: 0.04 },
-    tertials: { color: BLACK, tip: WHITE, tipLength: 0.13 },
+    all: { color: SOFT_BLACK, tip: WARM_WHITE, tipLength: 0.05 },
+    coverts: SOFT_BLACK,
+    alula: SOFT_BLACK,
+    primaryCoverts: SOFT_BLACK,
+    greaterCoverts: { color: '#f8d518', base: SOFT_BLACK, baseLength: 0.4 },
+    secondaries: { color: SOFT_BLACK, base: '#f8d518', baseLength: 0.4, tip: WARM_WHITE, tipLength: 0.06 },
+    primaries: { color: SOFT_BLACK, base: '#f8d518', baseLength: 0.5, tip: WARM_WHITE, tipLength: 0.04 },
+    tertials: { color: SOFT_BLACK, tip: WARM_WHITE, tipLength: 0.13 },
   },
-  tail: { color: BLACK, tip: WHITE, tipLength: 0.08 },
+  tail: { color: SOFT_BLACK, tip: WARM_WHITE, tipLength: 0.08 },
 } satisfies Partial<Figure>;
 
 export const figures: Figure[] = [
@@ -279,7 +274,7 @@ export const figures: Figure[] = [
       rump: '#c8c85c',
       breast: '#e8e6b4',
       earCoverts: { color: '#9a9e6c', edge: 'soft' },
-      crown: createStreakedPaint('#8f9662', '#474b32'),
+      crown: createFaintStreaks('#8f9662', '#474b32'),
       supercilium: '#e0dc84',
     },
     marks: [
@@ -299,7 +294,7 @@ export const figures: Figure[] = [
       foreneck: '#eee6ac',
       face: '#e6dc94',
       earCoverts: { color: '#948e62', edge: 'soft' },
-      crown: createStreakedPaint('#9c9464', '#45402e'),
+      crown: createFaintStreaks('#9c9464', '#45402e'),
     },
     marks: [...createMantleStreaks('#3f3a2a'), ...createBreastStreaks('#4f4a38'), ...createFlankStreaks('#3f3a2e', 6)],
   },
@@ -312,13 +307,13 @@ export const figures: Figure[] = [
       ...maleLinnet.regions,
       breast: '#dcc29a',
       hood: { color: '#988d7e', edge: 'soft' },
-      crown: createStreakedPaint('#918370', '#54473a'),
+      crown: createFaintStreaks('#918370', '#54473a'),
     },
     marks: [
       ...createMantleStreaks('#54402c', 6),
       ...createBreastStreaks('#7d6244'),
       ...createFlankStreaks('#84674a'),
-      createHeadSpot([-0.15, 0.24, 0.18, 0.1], '#d6ccb8', 'soft'),
+      head.fillEllipse([-0.15, 0.24, 0.18, 0.1], softenEdge('#d6ccb8')),
     ],
   },
   {
@@ -338,9 +333,9 @@ export const figures: Figure[] = [
       foreneck: '#dcac62',
       face: '#d6a65e',
       throat: '#dfae60',
-      earCoverts: { ...createStreakedPaint('#b58c54', '#7d5c34', 0.4), edge: 'soft' },
-      crown: createStreakedPaint('#a07e4e', '#382b1e', 0.5, 1.3),
-      nape: createStreakedPaint('#ab8a58', '#54402a'),
+      earCoverts: { ...createFaintStreaks('#b58c54', '#7d5c34', 0.4), edge: 'soft' },
+      crown: createFaintStreaks('#a07e4e', '#382b1e', 0.5, 1.3),
+      nape: createFaintStreaks('#ab8a58', '#54402a'),
     },
     wing: { ...createBarredWing('#382e26', '#ac8650', '#e6cc9c'), primaries: { color: '#2c2724', edge: '#ece8e0' } },
     tail: { color: '#2f2925', edge: '#cfc6b6' },
@@ -358,20 +353,20 @@ export const figures: Figure[] = [
       ...maleRedpoll.regions,
       breast: '#e8dcc6',
       foreneck: '#e8dcc6',
-      rump: createStreakedPaint('#e6e0d4', '#7a6a5c', 0.8),
+      rump: createFaintStreaks('#e6e0d4', '#7a6a5c', 0.8),
     },
   },
   {
     ...goldfinchBase,
     plumage: 'adult',
     upperparts: '#b08a5a',
-    underparts: WHITE,
-    regions: { rump: '#eee8dc', flanks: '#d2b080', head: WHITE },
+    underparts: WARM_WHITE,
+    regions: { rump: '#eee8dc', flanks: '#d2b080', head: WARM_WHITE },
     marks: [
-      createBodyPatch('1.8,0.5! 1.9,0.8 2.4,0.92 2.9,0.78 3,0.5!', '#c59c68', 'soft'),
-      createHeadPatch('-0.35,-1.1! -0.24,-0.56 0.28,-0.4 0.5,0.05 0.36,0.76! 0.78,0.3 0.98,-0.2 1,-1.1!', BLACK),
-      createHeadPatch('-1.4,-1! -0.34,-1! -0.2,-0.4 -0.18,0.08 -0.36,0.55 -0.75,0.85 -1.4,0.85!', '#d9202a'),
-      createHeadPatch('-1.15,-0.16! -0.4,-0.24! -0.4,-0.02! -1.05,0.2!', BLACK),
+      body.fillPolygon('1.8,0.5! 1.9,0.8 2.4,0.92 2.9,0.78 3,0.5!', softenEdge('#c59c68')),
+      head.fillPolygon('-0.35,-1.1! -0.24,-0.56 0.28,-0.4 0.5,0.05 0.36,0.76! 0.78,0.3 0.98,-0.2 1,-1.1!', SOFT_BLACK),
+      head.fillPolygon('-1.4,-1! -0.34,-1! -0.2,-0.4 -0.18,0.08 -0.36,0.55 -0.75,0.85 -1.4,0.85!', '#d9202a'),
+      head.fillPolygon('-1.15,-0.16! -0.4,-0.24! -0.4,-0.02! -1.05,0.2!', SOFT_BLACK),
     ],
   },
   {
@@ -379,7 +374,7 @@ export const figures: Figure[] = [
     plumage: 'juvenile',
     upperparts: '#b09c7c',
     underparts: '#ece4d2',
-    regions: { breast: '#dccdb0', hood: { ...createStreakedPaint('#c2b498', '#94846a', 0.45), edge: 'soft' } },
+    regions: { breast: '#dccdb0', hood: { ...createFaintStreaks('#c2b498', '#94846a', 0.45), edge: 'soft' } },
     marks: [...createMantleStreaks('#84704f', 4), ...createBreastStreaks('#9c8968', 3.5)],
   },
 ];

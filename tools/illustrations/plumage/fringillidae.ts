@@ -2,42 +2,37 @@ import { bullfinch } from '../bodyPlans/bullfinch';
 import { finch } from '../bodyPlans/finch';
 import { groundBunting } from '../bodyPlans/groundBunting';
 import type { Color, Figure, Mark, WingPlumage } from '../core/types';
+import { createConicalBill } from './shared/bills';
+import { body, head } from './shared/marks';
+import { createFaintStreaks, SOFT_BLACK, softenEdge, WARM_WHITE } from './shared/paints';
 import {
-  BLACK,
   createBarredWing,
-  createBodyPatch,
   createBreastStreaks,
-  createConicalBill,
   createFlankStreaks,
-  createHeadPatch,
-  createHeadSpot,
-  createHeadStripe,
   createMantleStreaks,
   createPlainWing,
-  createStreakedPaint,
   createWhiteSidedTail,
-  WHITE,
-} from '../passerineParts';
+} from './shared/songbirds';
 
 const createChaffinchWing = (barColor: Color, shoulderColor: Color, color: Color): WingPlumage => ({
   all: { color, edge: '#b5b078' },
   lesserCoverts: shoulderColor,
-  medianCoverts: WHITE,
+  medianCoverts: WARM_WHITE,
   alula: color,
   primaryCoverts: color,
   greaterCoverts: { color, tip: barColor, tipLength: 0.26 },
   tertials: { color, edge: '#c4a570', edgeWidth: 2.6 },
 });
 const bramblingWing: WingPlumage = {
-  ...createChaffinchWing('#f0b06a', '#ea8f36', BLACK),
-  tertials: { color: BLACK, edge: '#e09a50', edgeWidth: 3.2 },
+  ...createChaffinchWing('#f0b06a', '#ea8f36', SOFT_BLACK),
+  tertials: { color: SOFT_BLACK, edge: '#e09a50', edgeWidth: 3.2 },
 };
 const bramblingFlankSpots: Mark = {
   frame: 'body',
   box: [3.6, 0.62, 4.8, 0.84],
   pattern: { kind: 'spots', color: '#2f2a28', density: 0.6 },
 };
-const orangeScapulars = createBodyPatch('2,0.5! 2.3,0.32 3,0.27 3.3,0.4! 2.8,0.6!', '#ea8f36');
+const orangeScapulars = body.fillPolygon('2,0.5! 2.3,0.32 3,0.27 3.3,0.4! 2.8,0.6!', '#ea8f36');
 
 const maleBrambling: Figure = {
   speciesId: 'fringilla-montifringilla',
@@ -47,10 +42,10 @@ const maleBrambling: Figure = {
   bill: { ...createConicalBill(0.56, 0.44, '#e6c050'), tip: '#2c2826' },
   legs: { color: '#957560' },
   upperparts: '#2a2729',
-  underparts: WHITE,
+  underparts: WARM_WHITE,
   regions: {
     mantle: { pattern: { kind: 'scales', color: '#b08a58', opacity: 0.7 } },
-    rump: WHITE,
+    rump: WARM_WHITE,
     uppertailCoverts: '#3a383a',
     flanks: '#f3d2a4',
     breast: '#ec9540',
@@ -63,13 +58,13 @@ const maleBrambling: Figure = {
     orangeScapulars,
     bramblingFlankSpots,
     {
-      ...createHeadPatch('-1.3,0.16! -0.7,0.3 0,0.72 0.8,0.7 1.3,0.2! 1,-1.2! -1.3,-1.2!', '#242226'),
+      ...head.fillPolygon('-1.3,0.16! -0.7,0.3 0,0.72 0.8,0.7 1.3,0.2! 1,-1.2! -1.3,-1.2!', '#242226'),
       pattern: { kind: 'scales', color: '#9a9186', size: 0.5, opacity: 0.3 },
     },
   ],
 };
 
-const bullfinchCap = createHeadPatch(
+const bullfinchCap = head.fillPolygon(
   '-1.4,0.66! -0.76,0.62 -0.56,0.2 -0.2,0.04 0.4,-0.1 1.2,-0.14! 1.2,-1.2! -1.4,-1.2!',
   '#16171d',
 );
@@ -81,7 +76,12 @@ const maleBullfinch: Figure = {
   legs: { color: '#54423c', thigh: '#cfc6c2' },
   upperparts: '#8b939f',
   underparts: '#e8544a',
-  regions: { rump: { color: WHITE, edge: 'feathered' }, uppertailCoverts: '#181a24', vent: WHITE, face: '#e8544a' },
+  regions: {
+    rump: { color: WARM_WHITE, edge: 'feathered' },
+    uppertailCoverts: '#181a24',
+    vent: WARM_WHITE,
+    face: '#e8544a',
+  },
   wing: {
     all: '#1a1c28',
     lesserCoverts: '#858d99',
@@ -89,7 +89,7 @@ const maleBullfinch: Figure = {
     greaterCoverts: { color: '#1a1c28', tip: '#e6e7e8', tipLength: 0.36 },
   },
   tail: '#181a24',
-  marks: [createHeadPatch('-0.7,0! 0.5,-0.15! 0.72,0.4 0.55,1.1 -0.6,1!', '#e8544a', 'soft'), bullfinchCap],
+  marks: [head.fillPolygon('-0.7,0! 0.5,-0.15! 0.72,0.4 0.55,1.1 -0.6,1!', softenEdge('#e8544a')), bullfinchCap],
 };
 
 const malePineGrosbeak: Figure = {
@@ -110,9 +110,9 @@ const malePineGrosbeak: Figure = {
     lores: { color: '#4a3a3e', edge: 'soft' },
   },
   wing: {
-    ...createBarredWing('#353136', '#9d969a', WHITE, '#8a5a62'),
-    greaterCoverts: { color: '#353136', tip: WHITE, tipLength: 0.16 },
-    tertials: { color: '#2e2b2f', edge: WHITE, edgeWidth: 3.2 },
+    ...createBarredWing('#353136', '#9d969a', WARM_WHITE, '#8a5a62'),
+    greaterCoverts: { color: '#353136', tip: WARM_WHITE, tipLength: 0.16 },
+    tertials: { color: '#2e2b2f', edge: WARM_WHITE, edgeWidth: 3.2 },
   },
   tail: { color: '#353136', edge: '#6d666b' },
 };
@@ -163,11 +163,11 @@ export const figures: Figure[] = [
     wing: createChaffinchWing('#f4efd6', '#7c8ca2', '#242326'),
     tail: createWhiteSidedTail('#302f33', '#6a6e6a'),
     marks: [
-      createHeadPatch(
+      head.fillPolygon(
         '-1.3,-0.2! -0.8,-0.3 -0.3,-0.38 0.3,-0.22 0.6,0.25 0.62,0.8! 1.2,0.55 1.7,0.2! 1.3,-1.2! -1.3,-1.2!',
         '#7589a4',
       ),
-      createHeadSpot([-0.98, -0.28, 0.16, 0.17], BLACK),
+      head.fillEllipse([-0.98, -0.28, 0.16, 0.17], SOFT_BLACK),
     ],
   },
   {
@@ -203,12 +203,12 @@ export const figures: Figure[] = [
       throat: '#e8d0ac',
       nape: '#b0b0b0',
       earCoverts: { color: '#9c8a74', edge: 'soft' },
-      crown: createStreakedPaint('#85745f', '#3a322b'),
+      crown: createFaintStreaks('#85745f', '#3a322b'),
     },
     marks: [
       orangeScapulars,
       bramblingFlankSpots,
-      createHeadStripe('-0.6,-0.52 0.2,-0.54 0.8,-0.15 1.05,0.45', 0.17, '#38312c'),
+      head.drawStroke('-0.6,-0.52 0.2,-0.54 0.8,-0.15 1.05,0.45', 0.17, '#38312c'),
     ],
   },
   maleBullfinch,
@@ -240,7 +240,7 @@ export const figures: Figure[] = [
     plumage: 'female',
     upperparts: '#8b8064',
     underparts: '#e8e2d0',
-    regions: { breast: '#d6ccb2', crown: createStreakedPaint('#8b8064', '#655b45') },
+    regions: { breast: '#d6ccb2', crown: createFaintStreaks('#8b8064', '#655b45') },
     wing: createBarredWing('#574c3c', '#a09470', '#ded4b4', '#8b8064'),
     tail: { color: '#574c3c', edge: '#8d8262' },
     marks: [
@@ -261,14 +261,14 @@ export const figures: Figure[] = [
     regions: {
       rump: '#df6680',
       vent: '#f2dede',
-      hood: { ...createStreakedPaint('#e6a6b2', '#fbeff0'), edge: 'soft' },
+      hood: { ...createFaintStreaks('#e6a6b2', '#fbeff0'), edge: 'soft' },
       forehead: '#b82a44',
       lores: '#a8243c',
       chin: '#b82a44',
     },
     wing: {
-      ...createBarredWing('#26232a', '#ece6e6', WHITE, '#cf7084'),
-      greaterCoverts: { color: '#26232a', tip: WHITE, tipLength: 0.36 },
+      ...createBarredWing('#26232a', '#ece6e6', WARM_WHITE, '#cf7084'),
+      greaterCoverts: { color: '#26232a', tip: WARM_WHITE, tipLength: 0.36 },
     },
     tail: createWhiteSidedTail('#232127', '#8a7078'),
     marks: createMantleStreaks('#43343a'),
@@ -288,8 +288,8 @@ export const figures: Figure[] = [
       belly: '#f0d2d6',
       vent: '#f4e4e4',
       hood: { color: '#d64a6a', edge: 'soft' },
-      bib: { pattern: { kind: 'spots', color: WHITE, size: 0.4, density: 1.8 } },
-      forehead: { pattern: { kind: 'spots', color: WHITE, size: 0.4, density: 2 } },
+      bib: { pattern: { kind: 'spots', color: WARM_WHITE, size: 0.4, density: 1.8 } },
+      forehead: { pattern: { kind: 'spots', color: WARM_WHITE, size: 0.4, density: 2 } },
     },
     wing: createBarredWing('#43342f', '#d49a98', '#f6dfe0', '#b85c70'),
     tail: { color: '#43342f', edge: '#c07c84' },
@@ -327,8 +327,8 @@ export const figures: Figure[] = [
     },
     wing: {
       ...createPlainWing('#4f433c', '#e08a94', '#a8937a'),
-      greaterCoverts: { color: '#dc7f8c', base: WHITE, baseLength: 0.68 },
-      secondaries: { color: '#4f433c', edge: WHITE, edgeWidth: 4 },
+      greaterCoverts: { color: '#dc7f8c', base: WARM_WHITE, baseLength: 0.68 },
+      secondaries: { color: '#4f433c', edge: WARM_WHITE, edgeWidth: 4 },
     },
     tail: { color: '#4f433c', edge: '#e6c4c0' },
     marks: createMantleStreaks('#86725c', 5),

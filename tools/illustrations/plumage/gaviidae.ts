@@ -1,20 +1,11 @@
 import { diver } from '../bodyPlans/diver';
-import type { Bill, Figure, Mark } from '../core/types';
-import { createHood } from './shared/duckMarks';
-import {
-  BLACK,
-  WHITE,
-  body,
-  createPattern,
-  createSeries,
-  diffuseEdge,
-  head,
-  overrideHead,
-  plan,
-  planFront,
-  sharpenEdge,
-  softenEdge,
-} from './shared/waterbirdMarks';
+import { sampleRange } from '../core/geometry';
+import type { Figure, Mark } from '../core/types';
+import { createDaggerBill } from './shared/bills';
+import { createHood } from './shared/ducks';
+import { body, head, plan, planFront } from './shared/marks';
+import { BLACK, createPattern, diffuseEdge, sharpenEdge, softenEdge, WHITE } from './shared/paints';
+import { overrideHead } from './shared/planOverrides';
 
 const RED_EYE = { iris: '#a8241e' };
 const BLACK_BACKED = {
@@ -27,13 +18,6 @@ const BLACK_BACKED = {
   tail: BLACK,
 } as const;
 const HEAVY_PLAN = overrideHead(diver, { profile: 'steep', stretch: 1.2 });
-const createBill = (length: number, depth: number, color: string, curve = 0): Bill => ({
-  shape: 'dagger',
-  length,
-  depth,
-  color,
-  curve,
-});
 const DARK_FLANK = plan.fillBox([330, 400, 900, 540], BLACK);
 const REAR_FLANK_PATCH = planFront.fillPolygon('610,516! 680,492 736,478 768,494 772,516!', {
   color: WHITE,
@@ -44,7 +28,7 @@ const WING_SPOTS = planFront.fillPolygon(
   createPattern(undefined, 'spots', WHITE, { size: 0.7, density: 0.7 }),
 );
 const createBreastLines = (color: string) =>
-  createSeries(8, (t) =>
+  sampleRange(8, (t) =>
     plan.drawStroke(
       `${240 + 74 * t},${420 - 14 * t} ${226 + 98 * t},456 ${250 + 100 * t},506`,
       6.5,
@@ -69,7 +53,7 @@ const createBlackThroatMarks = (napeColor: string, throatColor: string) => [
   createHood(napeColor, 1.86),
   head.fillEllipse([-0.8, 0.2, 0.6, 0.6], diffuseEdge('#3a3c42')),
   body.fillBox([1.08, 0.36, 1.9, 0.7], WHITE),
-  ...createSeries(4, (t) =>
+  ...sampleRange(4, (t) =>
     body.drawStroke(`1.04,${0.4 + 0.24 * t} 1.5,${0.38 + 0.24 * t} 1.95,${0.38 + 0.26 * t}`, 4.5, sharpenEdge(BLACK)),
   ),
   body.fillPolygon('1.02,1.2! 1.06,0.7! 1.7,0.68 1.92,0.85 1.92,1.2!', throatColor),
@@ -82,7 +66,7 @@ const createGreatDiverMarks = (chequerWidth: number) => [
   DARK_FLANK,
   createHood('#12191a', 1.98),
   body.fillBox([1.7, -1, 1.95, 2], softenEdge('#12362e')),
-  ...createSeries(7, (t) =>
+  ...sampleRange(7, (t) =>
     body.drawStroke(
       `${1.4 + 0.1 * t},${0.12 + 0.5 * t} 1.56,${0.12 + 0.5 * t} ${1.76 - 0.12 * t},${0.12 + 0.5 * t}`,
       6,
@@ -131,7 +115,7 @@ const RED_THROATED: Figure = {
   plan: overrideHead(diver, { tilt: 13 }),
   proportions: { head: 0.94 },
   eye: RED_EYE,
-  bill: createBill(1.45, 0.42, '#2a2b30', -0.07),
+  bill: createDaggerBill(1.45, 0.42, '#2a2b30', { curve: -0.07 }),
   upperparts: '#47423e',
   underparts: WHITE,
   wing: { all: '#47423e', scapulars: '#4d4742' },
@@ -151,20 +135,20 @@ const GREAT_NORTHERN: Figure = {
   ...BLACK_BACKED,
   speciesId: 'gavia-immer',
   plan: HEAVY_PLAN,
-  bill: createBill(1.75, 0.6, BLACK),
+  bill: createDaggerBill(1.75, 0.6, BLACK),
   marks: createGreatDiverMarks(12),
 };
 const WHITE_BILLED: Figure = {
   ...BLACK_BACKED,
   speciesId: 'gavia-adamsii',
   plan: overrideHead(HEAVY_PLAN, { tilt: 11 }),
-  bill: createBill(1.9, 0.62, '#f2e4a4', -0.08),
+  bill: createDaggerBill(1.9, 0.62, '#f2e4a4', { curve: -0.08 }),
   marks: createGreatDiverMarks(17),
 };
 const BLACK_THROATED: Figure = {
   ...BLACK_BACKED,
   speciesId: 'gavia-arctica',
-  bill: createBill(1.55, 0.48, BLACK),
+  bill: createDaggerBill(1.55, 0.48, BLACK),
   marks: [...createBlackThroatMarks('#8e939a', BLACK), REAR_FLANK_PATCH],
 };
 
@@ -186,7 +170,7 @@ export const figures: Figure[] = [
     ...BLACK_BACKED,
     speciesId: 'gavia-pacifica',
     plan: overrideHead(diver, { profile: 'round', stretch: 1.18 }),
-    bill: createBill(1.25, 0.42, BLACK),
+    bill: createDaggerBill(1.25, 0.42, BLACK),
     marks: createBlackThroatMarks('#bfc3c8', '#281e3a'),
   },
   BLACK_THROATED,

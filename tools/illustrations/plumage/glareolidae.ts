@@ -1,8 +1,9 @@
 import { courser } from '../bodyPlans/courser';
 import { pratincole } from '../bodyPlans/pratincole';
-import type { Color, Figure } from '../core/types';
-import { createLegs, createPlainWing, type FigureBase } from './shared/waderMarks';
-import { BLACK, head, softenEdge, WHITE } from './shared/waterbirdMarks';
+import type { Color, Figure, FigureBase } from '../core/types';
+import { head } from './shared/marks';
+import { BLACK, softenEdge, WHITE } from './shared/paints';
+import { createPlainWaderWing, createWaderLegs } from './shared/waders';
 
 const THROAT_OUTLINE = '-0.4,-0.04 -0.2,0.4 -0.3,0.9 -0.8,1.25';
 const createPratincole = (color: Color, throatColor: Color, redLength: number): FigureBase => ({
@@ -17,11 +18,11 @@ const createPratincole = (color: Color, throatColor: Color, redLength: number): 
     baseLength: redLength,
   },
   eye: { ring: '#eee8d8', ringWidth: 0.16 },
-  legs: createLegs('#35302d', 0.34),
+  legs: createWaderLegs('#35302d', 0.34),
   upperparts: color,
   underparts: WHITE,
   regions: { breast: softenEdge('#bba683'), neck: color, head: color, lores: '#2c2622' },
-  wing: createPlainWing(color, undefined, '#262322'),
+  wing: createPlainWaderWing(color, undefined, '#262322'),
   tail: { color: BLACK, base: WHITE, baseLength: 0.5 },
   marks: [
     head.fillPolygon(`-1.3,0.1! ${THROAT_OUTLINE} -1.3,1.2!`, throatColor),
@@ -38,11 +39,11 @@ export const figures: Figure[] = [
     plumage: 'adult',
     plan: courser,
     bill: { shape: 'thin', length: 0.95, depth: 0.28, curve: 0.2, color: BLACK },
-    legs: createLegs('#e6e1d2', 0.24),
+    legs: createWaderLegs('#e6e1d2', 0.24),
     upperparts: '#dfbc88',
     underparts: '#ecd4ac',
     regions: { vent: '#f7f0e2', head: '#e4c595', chin: '#f7f0e2' },
-    wing: createPlainWing('#dfbc88', undefined, BLACK),
+    wing: createPlainWaderWing('#dfbc88', undefined, BLACK),
     tail: { color: '#dfbc88', tip: WHITE },
     marks: [
       head.fillEllipse([0.65, -0.55, 0.6, 0.4, 30], softenEdge('#93a0b0')),

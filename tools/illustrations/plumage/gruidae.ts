@@ -1,21 +1,13 @@
 import { crane } from '../bodyPlans/crane';
-import type { Color, Figure, Mark } from '../core/types';
-import { createLegs, createPlainWing, type FigureBase } from './shared/waderMarks';
-import {
-  BLACK,
-  body,
-  createSeries,
-  diffuseEdge,
-  head,
-  headFront,
-  plan,
-  planFront,
-  WHITE,
-} from './shared/waterbirdMarks';
+import { sampleRange } from '../core/geometry';
+import type { Color, Figure, FigureBase, Mark } from '../core/types';
+import { body, head, headFront, plan, planFront } from './shared/marks';
+import { BLACK, diffuseEdge, WHITE } from './shared/paints';
+import { createPlainWaderWing, createWaderLegs } from './shared/waders';
 
 /** Returns the elongated tertials that droop over the tail, with their tips in `tipColor`. */
 const createBustle = (color: Color, shadeColor: Color, tipColor: Color, height = 1): Mark[] =>
-  createSeries(13, (fraction) => 1 - fraction).flatMap((fraction, index) => {
+  sampleRange(13, (fraction) => 1 - fraction).flatMap((fraction, index) => {
     const points = [
       [520 + 30 * fraction, 330 - 50 * fraction],
       [590 + 66 * fraction, 346 - 62 * fraction * height],
@@ -37,10 +29,10 @@ const CRANE: FigureBase = {
   plan: crane,
   bill: { shape: 'dagger', length: 2.2, depth: 0.52, color: '#b5ad84' },
   eye: { iris: '#d2641e' },
-  legs: createLegs('#35363a', 0.2),
+  legs: createWaderLegs('#35363a', 0.2),
   upperparts: GREY,
   underparts: '#aaaeb2',
-  wing: createPlainWing(GREY, '#b4b7ba', BLACK),
+  wing: createPlainWaderWing(GREY, '#b4b7ba', BLACK),
   tail: '#7d8185',
 };
 
@@ -51,10 +43,10 @@ export const figures: Figure[] = [
     ...CRANE,
     bill: { ...CRANE.bill, length: 3.1, color: '#86483c' },
     eye: { iris: '#ecdc8c' },
-    legs: createLegs('#d98480', 0.2),
+    legs: createWaderLegs('#d98480', 0.2),
     upperparts: WHITE,
     underparts: WHITE,
-    wing: createPlainWing(WHITE, undefined, BLACK),
+    wing: createPlainWaderWing(WHITE, undefined, BLACK),
     tail: WHITE,
     marks: [
       head.fillPolygon('-1.4,-1! -0.1,-1! 0.04,-0.1 -0.3,0.36 -1.4,0.6!', '#cc2f28'),
@@ -85,25 +77,25 @@ export const figures: Figure[] = [
     eye: { iris: '#d2281e' },
     upperparts: '#aab2bb',
     underparts: '#aab2bb',
-    wing: createPlainWing('#aab2bb', undefined, BLACK),
+    wing: createPlainWaderWing('#aab2bb', undefined, BLACK),
     regions: { head: BLACK, crown: '#aab2bb' },
     marks: [
       body.fillPolygon('0.9,-0.2! 1.3,-0.2! 1.55,0.4 2.1,0.6 2.5,1.1! 0.9,1.2!', BLACK),
-      ...createSeries(5, (fraction) =>
+      ...sampleRange(5, (fraction) =>
         planFront.drawStroke(
           `${296 + fraction * 10},220 ${292 + fraction * 26},290 ${304 + fraction * 42},${384 - fraction * 20}`,
           [10, 18, 12, 1],
           BLACK,
         ),
       ),
-      ...createSeries(4, (fraction) =>
+      ...sampleRange(4, (fraction) =>
         headFront.drawStroke(
           `-0.2,-0.1 0.7,0.02 ${1.5 - fraction * 0.2},${0.4 + fraction * 0.2} ${2.1 - fraction * 0.6},${1.2 + fraction * 0.6}`,
           [0.1, 0.26, 0.18, 0.02],
           WHITE,
         ),
       ),
-      ...createSeries(5, (fraction) =>
+      ...sampleRange(5, (fraction) =>
         planFront.drawStroke(
           `540,${300 + fraction * 30} 660,${346 + fraction * 26} ${790 - fraction * 50},${440 + fraction * 24}`,
           [4, 24, 18, 1],
@@ -131,7 +123,7 @@ export const figures: Figure[] = [
     ...CRANE,
     eye: {},
     upperparts: '#9c9890',
-    wing: createPlainWing('#989690', '#b3a58e', BLACK),
+    wing: createPlainWaderWing('#989690', '#b3a58e', BLACK),
     regions: { head: '#bb9468' },
     marks: [
       body.fillBox([0.8, -0.3, 1.5, 1.3], diffuseEdge('#b3916a')),

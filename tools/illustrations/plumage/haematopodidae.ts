@@ -1,16 +1,17 @@
 import { oystercatcher } from '../bodyPlans/oystercatcher';
-import type { Figure } from '../core/types';
-import { createLegs, createPlainWing, createWingStroke, type FigureBase } from './shared/waderMarks';
-import { BLACK, body, head, plan, WHITE } from './shared/waterbirdMarks';
+import type { Figure, FigureBase } from '../core/types';
+import { body, head, plan } from './shared/marks';
+import { BLACK, WHITE } from './shared/paints';
+import { createPlainWaderWing, createWaderLegs, createWingStroke } from './shared/waders';
 
 const OYSTERCATCHER: FigureBase = {
   plan: oystercatcher,
   bill: { shape: 'wader', length: 2.7, depth: 0.54, color: '#ee5a1c', tip: '#f39230' },
   eye: { iris: '#d21f1a', ring: '#ee5a1c' },
-  legs: createLegs('#e59a98', 0.35),
+  legs: createWaderLegs('#e59a98', 0.35),
   upperparts: BLACK,
   underparts: WHITE,
-  wing: createPlainWing('#1d1e22', undefined, BLACK),
+  wing: createPlainWaderWing('#1d1e22', undefined, BLACK),
   tail: { color: WHITE, tip: BLACK, tipLength: 0.45 },
 };
 const BLACK_HOOD = plan.fillPolygon('200,60! 440,60! 440,260! 376,296 336,334 250,346!', BLACK);

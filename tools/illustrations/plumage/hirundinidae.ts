@@ -1,8 +1,9 @@
 import { martinInFlight } from '../bodyPlans/martinInFlight';
 import { swallowInFlight } from '../bodyPlans/swallowInFlight';
 import type { Bill, Color, Figure, Mark, WingPlumage } from '../core/types';
-import { createHeadPatch } from '../passerineParts';
-import { createBodyStreaks, createStreaks } from '../songbirdParts';
+import { head } from './shared/marks';
+import { createBoldStreaks } from './shared/paints';
+import { createBodyStreaks } from './shared/songbirds';
 
 const WHITE = '#fbfaf6';
 const BLUE_BLACK = '#1b2647';
@@ -19,7 +20,7 @@ function createBreastBand(color: Color): Mark {
 }
 
 function createThroatPatch(color: Color): Mark {
-  return createHeadPatch('-1.3,0.14! -0.6,0.2 0.1,0.46 0.5,0.95 0.4,1.5! -1.3,1.3!', color);
+  return head.fillPolygon('-1.3,0.14! -0.6,0.2 0.1,0.46 0.5,0.95 0.4,1.5! -1.3,1.3!', color);
 }
 
 const BARN_SWALLOW: Figure = {
@@ -68,7 +69,7 @@ export const figures: Figure[] = [
     wing: BLUE_BLACK_WING,
     underwing: { all: '#74767e', coverts: '#c2c1c0' },
     tail: '#1f222e',
-    marks: [createHeadPatch('-1.3,0.14! -0.3,0.22 0.6,0.3 1.2,0.6 0.8,1.4 -1.2,1.2!', WHITE), createRumpPatch(WHITE)],
+    marks: [head.fillPolygon('-1.3,0.14! -0.3,0.22 0.6,0.3 1.2,0.6 0.8,1.4 -1.2,1.2!', WHITE), createRumpPatch(WHITE)],
   },
   {
     speciesId: 'riparia-riparia',
@@ -83,7 +84,7 @@ export const figures: Figure[] = [
     underwing: { all: '#75695e', coverts: '#5f5245' },
     tail: '#5b4d40',
     marks: [
-      createHeadPatch('-1.3,0.14! -0.3,0.3 0.4,0.36 0.8,0.2! 0.8,0.8 0,1.3 -1.2,1.2!', WHITE),
+      head.fillPolygon('-1.3,0.14! -0.3,0.3 0.4,0.36 0.8,0.2! 0.8,0.8 0,1.3 -1.2,1.2!', WHITE),
       { frame: 'body', polygon: '2.05,1.1! 1.95,0.7 1.85,0.36! 2.6,0.4! 2.5,0.7 2.55,1.1!', color: '#7a6752' },
     ],
   },
@@ -95,7 +96,7 @@ export const figures: Figure[] = [
     bill: BILL,
     upperparts: '#8a8073',
     underparts: '#cdc1af',
-    regions: { vent: { color: '#786d61', edge: 'diffuse' }, throat: createStreaks('#e6dfd2', '#8a8073', 0.35) },
+    regions: { vent: { color: '#786d61', edge: 'diffuse' }, throat: createBoldStreaks('#e6dfd2', '#8a8073', 0.35) },
     wing: { ...BROWN_WING, coverts: '#786e62' },
     underwing: { all: '#968e84', coverts: '#352e29' },
     tail: { color: '#574e45', mirror: WHITE, outer: '#574e45' },
@@ -106,7 +107,7 @@ export const figures: Figure[] = [
     underparts: '#f1dcb8',
     regions: { hood: '#f1dcb8', hindneck: '#c9733a', nape: '#c9733a' },
     marks: [
-      createHeadPatch('-1.3,-0.06! -0.4,-0.22 0.3,-0.16 0.7,-0.5 0.5,-1.2! -1.3,-1.2!', BLUE_BLACK),
+      head.fillPolygon('-1.3,-0.06! -0.4,-0.22 0.3,-0.16 0.7,-0.5 0.5,-1.2! -1.3,-1.2!', BLUE_BLACK),
       createRumpPatch('#d98b4a'),
       { frame: 'body', box: [5.05, -1, 5.55, 0.6], color: '#f3e2c4', edge: 'soft' },
       BLACK_UNDERTAIL,

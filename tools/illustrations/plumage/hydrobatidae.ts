@@ -1,6 +1,7 @@
 import { stormPetrel } from '../bodyPlans/stormPetrel';
 import type { Figure } from '../core/types';
-import { BLACK, body, WHITE } from './shared/waterbirdMarks';
+import { body } from './shared/marks';
+import { BLACK, WHITE } from './shared/paints';
 
 export const figures: Figure[] = [
   {

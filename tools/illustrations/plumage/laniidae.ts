@@ -1,7 +1,8 @@
 import { shrike } from '../bodyPlans/shrike';
 import type { Bill, Color, Feathers, Figure, Mark, WingPlumage } from '../core/types';
-import { createHeadPatch, createHeadStripe } from '../passerineParts';
-import { createFringedWing, createSupercilium } from '../songbirdParts';
+import { head } from './shared/marks';
+import { softenEdge } from './shared/paints';
+import { createFringedWing, createSupercilium } from './shared/songbirds';
 
 const BLACK = '#18191e';
 const WHITE = '#faf9f5';
@@ -22,11 +23,11 @@ const WHITE_SCAPULARS: Mark = {
   color: WHITE,
   edge: 'feathered',
 };
-const PALE_CHEEK = createHeadPatch('-1.2,0.1! 0.5,0.1 0.7,0.5 0.2,1.1 -1.2,1!', WHITE, 'soft');
-const BLACK_FOREHEAD = createHeadPatch('-1.3,0! -0.3,-0.1! -0.2,-0.4 -0.34,-0.9! -1.3,-0.9!', BLACK);
+const PALE_CHEEK = head.fillPolygon('-1.2,0.1! 0.5,0.1 0.7,0.5 0.2,1.1 -1.2,1!', softenEdge(WHITE));
+const BLACK_FOREHEAD = head.fillPolygon('-1.3,0! -0.3,-0.1! -0.2,-0.4 -0.34,-0.9! -1.3,-0.9!', BLACK);
 
 function createMask(color: Color): Mark {
-  return createHeadPatch('-1.2,-0.14! -0.45,-0.3 0.2,-0.24 0.62,0.06 0.4,0.28 -0.35,0.1 -1.15,0.12!', color);
+  return head.fillPolygon('-1.2,-0.14! -0.45,-0.3 0.2,-0.24 0.62,0.06 0.4,0.28 -0.35,0.1 -1.15,0.12!', color);
 }
 
 function createBarring(color: Color, opacity: number): Mark {
@@ -70,7 +71,7 @@ export const figures: Figure[] = [
     marks: [
       PALE_CHEEK,
       createSupercilium(WHITE, 0.5, 0.17),
-      createHeadPatch('-1.1,-0.02! -0.4,-0.18 0.2,-0.18 0.6,0.08 0.36,0.24 -0.35,0.04', '#2f2a29'),
+      head.fillPolygon('-1.1,-0.02! -0.4,-0.18 0.2,-0.18 0.6,0.08 0.36,0.24 -0.35,0.04', '#2f2a29'),
       createBarring('#7d7468', 0.7),
       { frame: 'wing', ellipse: [0.47, 0.34, 0.03, 0.1], color: WHITE },
     ],
@@ -119,7 +120,7 @@ export const figures: Figure[] = [
     marks: [
       PALE_CHEEK,
       createSupercilium('#efe5d0', 0.5, 0.16),
-      createHeadPatch('-0.5,-0.14! 0.15,-0.2 0.58,0.06 0.34,0.27 -0.3,0.1', '#6f472e'),
+      head.fillPolygon('-0.5,-0.14! 0.15,-0.2 0.58,0.06 0.34,0.27 -0.3,0.1', '#6f472e'),
       createBarring('#6c5a48', 0.8),
     ],
   },
@@ -135,9 +136,9 @@ export const figures: Figure[] = [
     tail: PIED_TAIL,
     marks: [
       PALE_CHEEK,
-      createHeadPatch('-0.5,-1! -0.3,-0.2 0.5,0.1 0.95,0.62 1.6,0.66! 1.6,-1!', '#b14e24'),
+      head.fillPolygon('-0.5,-1! -0.3,-0.2 0.5,0.1 0.95,0.62 1.6,0.66! 1.6,-1!', '#b14e24'),
       createMask(BLACK),
-      createHeadStripe('0.2,0 0.66,0.4 0.9,0.95', [0.34, 0.3, 0.2], BLACK),
+      head.drawStroke('0.2,0 0.66,0.4 0.9,0.95', [0.34, 0.3, 0.2], BLACK),
       BLACK_FOREHEAD,
       { frame: 'head', ellipse: [-0.98, -0.1, 0.17, 0.12], color: WHITE },
       WHITE_SCAPULARS,
@@ -157,8 +158,8 @@ export const figures: Figure[] = [
     tail: PIED_TAIL,
     marks: [
       PALE_CHEEK,
-      createHeadPatch('-1.3,0! -0.4,-0.2 0.25,-0.3! -0.3,-0.5 -0.5,-0.9! -1.3,-0.9!', WHITE),
-      createHeadStripe('-0.8,-0.06 -0.3,-0.1 0.4,0 0.9,0.2', [0.06, 0.26, 0.36, 0.4], BLACK),
+      head.fillPolygon('-1.3,0! -0.4,-0.2 0.25,-0.3! -0.3,-0.5 -0.5,-0.9! -1.3,-0.9!', WHITE),
+      head.drawStroke('-0.8,-0.06 -0.3,-0.1 0.4,0 0.9,0.2', [0.06, 0.26, 0.36, 0.4], BLACK),
       WHITE_SCAPULARS,
       PRIMARY_PATCH,
     ],
@@ -176,7 +177,7 @@ export const figures: Figure[] = [
     tail: { color: '#be6f38', edge: '#d69359' },
     marks: [
       createSupercilium('#e9d6b6', 0.4, 0.14),
-      createHeadPatch('-0.9,-0.04! -0.42,-0.26 0.2,-0.2 0.6,0.06 0.38,0.25 -0.35,0.08', '#2a2422'),
+      head.fillPolygon('-0.9,-0.04! -0.42,-0.26 0.2,-0.2 0.6,0.06 0.38,0.25 -0.35,0.08', '#2a2422'),
     ],
   },
   {
@@ -210,7 +211,7 @@ export const figures: Figure[] = [
     marks: [
       PALE_CHEEK,
       createSupercilium(WHITE, 0.65, 0.28),
-      createHeadPatch('-1.3,-0.1! -0.75,-0.25 -0.74,-0.6! -1.3,-0.6!', WHITE, 'soft'),
+      head.fillPolygon('-1.3,-0.1! -0.75,-0.25 -0.74,-0.6! -1.3,-0.6!', softenEdge(WHITE)),
       createMask(BLACK),
     ],
   },
@@ -228,7 +229,7 @@ export const figures: Figure[] = [
       { frame: 'body', box: [3, -1, 5, 0.42], color: '#d0935a', edge: 'diffuse' },
       PALE_CHEEK,
       createMask(BLACK),
-      createHeadPatch('-1.3,0! -0.5,-0.1! -0.66,-0.7! -1.3,-0.7!', BLACK),
+      head.fillPolygon('-1.3,0! -0.5,-0.1! -0.66,-0.7! -1.3,-0.7!', BLACK),
       { frame: 'wing', ellipse: [0.5, 0.33, 0.03, 0.1], color: WHITE },
     ],
   },

@@ -1,14 +1,10 @@
 import { gull } from '../bodyPlans/gull';
 import { smallGull } from '../bodyPlans/smallGull';
 import type { Figure } from '../core/types';
-import {
-  createBillBand,
-  createEyeCrescents,
-  createFullHood,
-  createGullPlumage,
-  GULL_WHITE,
-} from './shared/gullPlumage';
-import { BLACK, body, createPattern, head, overrideHead, softenEdge } from './shared/waterbirdMarks';
+import { createBillBand, createEyeCrescents, createFullHood, createGullPlumage, GULL_WHITE } from './shared/gulls';
+import { body, head } from './shared/marks';
+import { BLACK, createPattern, softenEdge } from './shared/paints';
+import { overrideHead } from './shared/planOverrides';
 
 const WINTER_HEAD_STREAKS = body.fillBox(
   [0.35, -1, 1.9, 0.85],

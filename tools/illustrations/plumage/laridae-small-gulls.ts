@@ -8,8 +8,10 @@ import {
   EAR_SPOT,
   GULL_WHITE,
   PALE_GRAY,
-} from './shared/gullPlumage';
-import { BLACK, body, diffuseEdge, head, overrideHead, softenEdge } from './shared/waterbirdMarks';
+} from './shared/gulls';
+import { body, head } from './shared/marks';
+import { BLACK, diffuseEdge, softenEdge } from './shared/paints';
+import { overrideHead } from './shared/planOverrides';
 
 const blackHeadedGull: Figure = {
   speciesId: 'chroicocephalus-ridibundus',

@@ -1,16 +1,9 @@
 import { tern, ternInFlight } from '../bodyPlans/tern';
 import type { Figure, Mark, WingPlumage } from '../core/types';
-import { GULL_WHITE, PALE_GRAY } from './shared/gullPlumage';
-import {
-  BLACK,
-  body,
-  diffuseEdge,
-  head,
-  headBehind,
-  overrideHead,
-  sharpenEdge,
-  softenEdge,
-} from './shared/waterbirdMarks';
+import { GULL_WHITE, PALE_GRAY } from './shared/gulls';
+import { body, head, headBehind } from './shared/marks';
+import { BLACK, diffuseEdge, sharpenEdge, softenEdge } from './shared/paints';
+import { overrideHead } from './shared/planOverrides';
 
 const CAP = head.fillPolygon(
   '-1.4,-0.08! -0.85,-0.08 -0.36,0.03 0.3,0.06 0.9,0.4 1.5,0.72! 1.6,-1.3! -1.4,-1.3!',

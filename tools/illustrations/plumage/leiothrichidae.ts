@@ -1,7 +1,7 @@
 import { jay } from '../bodyPlans/jay';
 import type { Feathers, Figure } from '../core/types';
-import { createHeadStripe } from '../passerineParts';
-import { createWarblerBill } from '../songbirdParts';
+import { createWarblerBill } from './shared/bills';
+import { head } from './shared/marks';
 
 const BLACK = '#1e1a1a';
 const WHITE = '#f6eeda';
@@ -42,6 +42,6 @@ export const figures: Figure[] = [
     },
     wing: { all: SPOTTED_FEATHERS, primaries: { color: '#2c2828', edge: '#9b9ea4', tip: WHITE, tipLength: 0.04 } },
     tail: { ...SPOTTED_FEATHERS, bands: [[0.82, 0.95, BLACK]], tipLength: 0.05 },
-    marks: [createHeadStripe('-0.16,-0.2 -0.1,-0.02 -0.3,0.12', 0.09, WHITE)],
+    marks: [head.drawStroke('-0.16,-0.2 -0.1,-0.02 -0.3,0.12', 0.09, WHITE)],
   },
 ];

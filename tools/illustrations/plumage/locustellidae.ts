@@ -1,12 +1,8 @@
 import { grasshopperWarbler } from '../bodyPlans/grasshopperWarbler';
 import type { Figure } from '../core/types';
-import {
-  createBodyStreaks,
-  createFringedWing,
-  createStreaks,
-  createSupercilium,
-  createWarblerBill,
-} from '../songbirdParts';
+import { createWarblerBill } from './shared/bills';
+import { createBoldStreaks } from './shared/paints';
+import { createBodyStreaks, createFringedWing, createSupercilium } from './shared/songbirds';
 
 const BASE = {
   plumage: 'adult',
@@ -25,11 +21,11 @@ export const figures: Figure[] = [
     underparts: '#e9e1c2',
     regions: {
       mantle: { color: '#8f8052', pattern: { kind: 'drops', color: '#3c3322', size: 1.05, density: 1.4 } },
-      rump: createStreaks('#8f7c4e', '#55482e', 0.9),
-      crown: createStreaks('#8a7b4f', '#3c3322', 0.45, 1.5),
+      rump: createBoldStreaks('#8f7c4e', '#55482e', 0.9),
+      crown: createBoldStreaks('#8a7b4f', '#3c3322', 0.45, 1.5),
       flanks: '#c9bb8c',
       breast: '#ddd1a6',
-      undertailCoverts: createStreaks('#dfd3ac', '#55482e', 1.2),
+      undertailCoverts: createBoldStreaks('#dfd3ac', '#55482e', 1.2),
     },
     wing: createFringedWing('#4a3f2a', '#a39262', '#84764c', 3.4),
     tail: { color: '#6c5e3e', edge: '#8f8052' },
@@ -50,9 +46,9 @@ export const figures: Figure[] = [
     upperparts: '#8a7550',
     underparts: '#ebe2c8',
     regions: {
-      mantle: createStreaks('#8a7550', '#241d16', 1.3, 2),
-      rump: createStreaks('#8a7550', '#241d16'),
-      crown: createStreaks('#8a7550', '#241d16', 0.5, 1.8),
+      mantle: createBoldStreaks('#8a7550', '#241d16', 1.3, 2),
+      rump: createBoldStreaks('#8a7550', '#241d16'),
+      crown: createBoldStreaks('#8a7550', '#241d16', 0.5, 1.8),
       flanks: '#cdb88c',
       vent: '#d9c39a',
     },
@@ -109,9 +105,9 @@ export const figures: Figure[] = [
     upperparts: '#94704a',
     underparts: '#eee4c8',
     regions: {
-      mantle: createStreaks('#94704a', '#251d17', 1.3, 2),
+      mantle: createBoldStreaks('#94704a', '#251d17', 1.3, 2),
       rump: '#a9622f',
-      crown: createStreaks('#837866', '#251d17', 0.5, 1.9),
+      crown: createBoldStreaks('#837866', '#251d17', 0.5, 1.9),
       flanks: '#c9a672',
       vent: '#d6b784',
       eyeStripe: '#5c4630',

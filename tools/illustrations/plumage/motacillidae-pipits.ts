@@ -1,21 +1,17 @@
 import { pipit } from '../bodyPlans/pipit';
 import { getItem, interpolatePoint, parsePoints } from '../core/geometry';
 import type { Color, Figure, Mark, WingPlumage } from '../core/types';
+import { createConicalBill, createThinBill } from './shared/bills';
+import { head } from './shared/marks';
+import { createFaintStreaks, SOFT_BLACK, WARM_WHITE } from './shared/paints';
 import {
-  BLACK,
   createBarredWing,
   createBreastStreaks,
   createBroadSupercilium,
-  createConicalBill,
   createFlankStreaks,
-  createHeadSpot,
-  createHeadStripe,
   createMantleStreaks,
-  createStreakedPaint,
-  createThinBill,
   createWhiteSidedTail,
-  WHITE,
-} from '../passerineParts';
+} from './shared/songbirds';
 
 const pipitBase = {
   plan: pipit,
@@ -28,7 +24,7 @@ const createPipitWing = (edge: Color, barColor: Color): WingPlumage => ({
   tertials: { color: '#3b3228', edge, edgeWidth: 3.6 },
 });
 const createMalarPatch = (color: Color) =>
-  createHeadStripe('-0.9,0.32 -0.5,0.66 -0.05,1.16', [0.02, 0.07, 0.12, 0.28, 0.1], color);
+  head.drawStroke('-0.9,0.32 -0.5,0.66 -0.05,1.16', [0.02, 0.07, 0.12, 0.28, 0.1], color);
 /** Returns the hind claws, for a plan whose legs are scaled by `legLength`. */
 const createHindClaws = (legLength = 1): Mark[] =>
   (pipit.legs?.joints ?? []).map((joints) => {
@@ -52,13 +48,13 @@ const summerRedThroatedPipit: Figure = {
   upperparts: '#94805c',
   underparts: '#f0e2c8',
   regions: {
-    rump: createStreakedPaint('#94805c', '#2a231c', 0.9, 1.5),
+    rump: createFaintStreaks('#94805c', '#2a231c', 0.9, 1.5),
     breast: '#d99872',
     foreneck: '#cf7c56',
     face: '#cf805a',
     throat: '#cf7852',
     earCoverts: { color: '#b07a54', edge: 'soft' },
-    crown: createStreakedPaint('#94805c', '#2a231c', 0.5, 1.3),
+    crown: createFaintStreaks('#94805c', '#2a231c', 0.5, 1.3),
     supercilium: '#d88c64',
   },
   wing: createPipitWing('#c2ac80', '#eadcbc'),
@@ -82,7 +78,7 @@ const summerWaterPipit: Figure = {
     lores: '#54545a',
   },
   wing: createPipitWing('#a99c84', '#e8e2d4'),
-  marks: [...createMantleStreaks('#716452', 5), createBroadSupercilium(WHITE, 0.22)],
+  marks: [...createMantleStreaks('#716452', 5), createBroadSupercilium(WARM_WHITE, 0.22)],
 };
 
 export const figures: Figure[] = [
@@ -98,8 +94,8 @@ export const figures: Figure[] = [
     regions: {
       flanks: '#e2d7b2',
       breast: '#e8dfbe',
-      earCoverts: createStreakedPaint('#948860', '#6e6444', 0.4),
-      crown: createStreakedPaint('#8a7f54', '#332c20', 0.5, 1.2),
+      earCoverts: createFaintStreaks('#948860', '#6e6444', 0.4),
+      crown: createFaintStreaks('#8a7f54', '#332c20', 0.5, 1.2),
       supercilium: { color: '#d5cba4', opacity: 0.7 },
       submoustachial: '#eee8d2',
     },
@@ -121,14 +117,14 @@ export const figures: Figure[] = [
     bill: createThinBill(0.64, 0.25, '#43362c', '#dcae9c'),
     legs: { color: '#e2b2a0' },
     upperparts: '#91805a',
-    underparts: WHITE,
+    underparts: WARM_WHITE,
     regions: {
       flanks: '#efe2c0',
       breast: '#ebcf92',
       foreneck: '#edd6a2',
       throat: '#f1e2b8',
       earCoverts: '#947e56',
-      crown: createStreakedPaint('#91805a', '#3d3324'),
+      crown: createFaintStreaks('#91805a', '#3d3324'),
       supercilium: '#ead9ac',
       eyeStripe: { color: '#5a4a34', opacity: 0.8 },
       submoustachial: '#f0dca8',
@@ -153,7 +149,7 @@ export const figures: Figure[] = [
     bill: createThinBill(0.6, 0.24, '#43362c', '#dcae9c'),
     legs: { color: '#e2b2a0' },
     upperparts: '#777a4a',
-    underparts: WHITE,
+    underparts: WARM_WHITE,
     regions: {
       flanks: '#ecdcb4',
       breast: '#eed6a0',
@@ -169,10 +165,10 @@ export const figures: Figure[] = [
       ...createBreastStreaks('#221f1a', 9),
       ...createFlankStreaks('#2c281f', 4.5),
       createMalarPatch('#221f1a'),
-      createBroadSupercilium(WHITE, 0.21),
-      createHeadStripe('-1.02,-0.14 -0.75,-0.28 -0.4,-0.38', 0.17, '#e8c07c'),
-      createHeadSpot([0.5, 0.14, 0.11, 0.1], WHITE),
-      createHeadSpot([0.44, 0.38, 0.12, 0.11], BLACK),
+      createBroadSupercilium(WARM_WHITE, 0.21),
+      head.drawStroke('-1.02,-0.14 -0.75,-0.28 -0.4,-0.38', 0.17, '#e8c07c'),
+      head.fillEllipse([0.5, 0.14, 0.11, 0.1], WARM_WHITE),
+      head.fillEllipse([0.44, 0.38, 0.12, 0.11], SOFT_BLACK),
     ],
   },
   {
@@ -183,20 +179,20 @@ export const figures: Figure[] = [
     bill: createThinBill(0.64, 0.25, '#4a3a2e', '#dfb0a0'),
     legs: { color: '#e2b2a0' },
     upperparts: '#9a7646',
-    underparts: WHITE,
+    underparts: WARM_WHITE,
     regions: {
       breast: '#f0e0b8',
-      earCoverts: createStreakedPaint('#b58c54', '#5c4428', 0.4),
-      crown: createStreakedPaint('#a57c46', BLACK, 0.5, 1.4),
-      nape: createStreakedPaint('#a57c46', '#33281e'),
+      earCoverts: createFaintStreaks('#b58c54', '#5c4428', 0.4),
+      crown: createFaintStreaks('#a57c46', SOFT_BLACK, 0.5, 1.4),
+      nape: createFaintStreaks('#a57c46', '#33281e'),
       lores: { color: '#4a3a2a', opacity: 0.6 },
     },
-    wing: createBarredWing('#26201b', '#b8965e', WHITE),
+    wing: createBarredWing('#26201b', '#b8965e', WARM_WHITE),
     marks: [
-      ...createMantleStreaks(BLACK, 9, WHITE),
-      ...createBreastStreaks(BLACK, 7),
-      ...createFlankStreaks(BLACK, 7),
-      createMalarPatch(BLACK),
+      ...createMantleStreaks(SOFT_BLACK, 9, WARM_WHITE),
+      ...createBreastStreaks(SOFT_BLACK, 7),
+      ...createFlankStreaks(SOFT_BLACK, 7),
+      createMalarPatch(SOFT_BLACK),
     ],
   },
   summerRedThroatedPipit,
@@ -205,9 +201,9 @@ export const figures: Figure[] = [
     plumage: 'juvenile',
     underparts: '#f3ecda',
     regions: {
-      rump: createStreakedPaint('#94805c', '#2a231c', 0.9, 1.5),
+      rump: createFaintStreaks('#94805c', '#2a231c', 0.9, 1.5),
       earCoverts: '#9c8258',
-      crown: createStreakedPaint('#94805c', '#2a231c', 0.5, 1.3),
+      crown: createFaintStreaks('#94805c', '#2a231c', 0.5, 1.3),
       supercilium: '#eadcb8',
       submoustachial: '#f3ecda',
     },
@@ -231,8 +227,8 @@ export const figures: Figure[] = [
     regions: {
       flanks: '#b2ad92',
       breast: '#bfb99c',
-      earCoverts: createStreakedPaint('#6a695a', '#4f4e42', 0.4),
-      crown: createStreakedPaint('#65655a', '#4a493e'),
+      earCoverts: createFaintStreaks('#6a695a', '#4f4e42', 0.4),
+      crown: createFaintStreaks('#65655a', '#4a493e'),
       supercilium: { color: '#bcb8a2', opacity: 0.55 },
       submoustachial: '#d3ceb6',
     },
@@ -252,14 +248,14 @@ export const figures: Figure[] = [
     ...summerWaterPipit,
     plumage: 'winter',
     bill: createThinBill(0.72, 0.21, '#332c27', '#c2a464'),
-    underparts: WHITE,
-    regions: { earCoverts: '#857c70', cap: '#878074', lores: '#54504a', submoustachial: WHITE },
+    underparts: WARM_WHITE,
+    regions: { earCoverts: '#857c70', cap: '#878074', lores: '#54504a', submoustachial: WARM_WHITE },
     marks: [
       ...createMantleStreaks('#6a5d4b', 5),
       ...createBreastStreaks('#665a4a', 5.5),
       ...createFlankStreaks('#84786a', 3),
       createMalarPatch('#665a4a'),
-      createBroadSupercilium(WHITE, 0.22),
+      createBroadSupercilium(WARM_WHITE, 0.22),
     ],
   },
   {
@@ -268,7 +264,7 @@ export const figures: Figure[] = [
     plumage: 'winter',
     setting: 'shore',
     legs: { color: '#332b28' },
-    eye: { ring: WHITE },
+    eye: { ring: WARM_WHITE },
     upperparts: '#837b68',
     underparts: '#e6d0a6',
     regions: {
@@ -291,17 +287,17 @@ export const figures: Figure[] = [
     plumage: 'winter',
     setting: 'shore',
     legs: { color: '#bf9274' },
-    eye: { ring: WHITE },
+    eye: { ring: WARM_WHITE },
     upperparts: '#6c6858',
     underparts: '#f2eddd',
-    regions: { flanks: '#e8dec2', earCoverts: '#726c5a', supercilium: '#eee8d4', submoustachial: WHITE },
+    regions: { flanks: '#e8dec2', earCoverts: '#726c5a', supercilium: '#eee8d4', submoustachial: WARM_WHITE },
     wing: createPipitWing('#9c957c', '#f1ecdc'),
     marks: [
       ...createMantleStreaks('#5a5648', 4),
       ...createBreastStreaks('#24211e', 8.5),
       ...createFlankStreaks('#35302a', 5.5),
       createMalarPatch('#24211e'),
-      createHeadSpot([0, 1.1, 0.26, 0.2], '#24211e'),
+      head.fillEllipse([0, 1.1, 0.26, 0.2], '#24211e'),
     ],
   },
   {
@@ -318,7 +314,7 @@ export const figures: Figure[] = [
       breast: '#ecdbb8',
       flanks: '#ecdfc2',
       earCoverts: '#b39b74',
-      crown: createStreakedPaint('#b6a07a', '#85714f', 0.45, 0.8),
+      crown: createFaintStreaks('#b6a07a', '#85714f', 0.45, 0.8),
       eyeStripe: '#54452f',
       moustachial: '#7d6a4c',
       submoustachial: '#f6efde',
@@ -330,7 +326,7 @@ export const figures: Figure[] = [
     tail: createWhiteSidedTail('#5f4f3a', '#bfaa82'),
     marks: [
       createBroadSupercilium('#f7f0dc', 0.22),
-      createHeadStripe('-0.88,0.34 -0.55,0.62 -0.25,0.95', 0.06, '#8d7a5a'),
+      head.drawStroke('-0.88,0.34 -0.55,0.62 -0.25,0.95', 0.06, '#8d7a5a'),
     ],
   },
   {
@@ -346,7 +342,7 @@ export const figures: Figure[] = [
       flanks: '#e3c390',
       breast: '#e5c898',
       earCoverts: '#a5845a',
-      crown: createStreakedPaint('#9e8154', '#33281d', 0.5, 1.3),
+      crown: createFaintStreaks('#9e8154', '#33281d', 0.5, 1.3),
       lores: { color: '#eadbb8', edge: 'soft' },
       moustachial: '#5f4a30',
       submoustachial: '#f4ecda',
@@ -376,7 +372,7 @@ export const figures: Figure[] = [
     regions: {
       breast: '#e6cc9c',
       earCoverts: '#ac8f62',
-      crown: createStreakedPaint('#a38d64', '#2c241b', 0.45, 1.5),
+      crown: createFaintStreaks('#a38d64', '#2c241b', 0.45, 1.5),
       supercilium: '#efe2c2',
       submoustachial: '#f1e6ca',
     },

@@ -1,15 +1,9 @@
 import { wagtail } from '../bodyPlans/wagtail';
 import type { Color, Figure, WingPlumage } from '../core/types';
-import {
-  BLACK,
-  createBodyPatch,
-  createBroadSupercilium,
-  createHeadPatch,
-  createHeadStripe,
-  createThinBill,
-  createWhiteSidedTail,
-  WHITE,
-} from '../passerineParts';
+import { createThinBill } from './shared/bills';
+import { body, head } from './shared/marks';
+import { SOFT_BLACK, WARM_WHITE } from './shared/paints';
+import { createBroadSupercilium, createWhiteSidedTail } from './shared/songbirds';
 
 const wagtailBase = {
   plan: wagtail,
@@ -33,13 +27,13 @@ const maleYellowWagtail: Figure = {
   proportions: { tailLength: 0.82 },
   upperparts: '#8a9240',
   underparts: '#f7d920',
-  regions: { cap: '#76869e', lores: '#333a48', chin: WHITE },
+  regions: { cap: '#76869e', lores: '#333a48', chin: WARM_WHITE },
   wing: createWagtailWing('#e4e0a8', '#7f8840', 0.1),
   marks: [
-    createHeadPatch('-1.1,0.1! -0.4,-0.1 0.5,-0.2 1.2,0 1.1,0.45 0.3,0.56 -0.4,0.36', '#66758d'),
-    createHeadStripe('-1.1,0 -0.36,-0.12 0.4,-0.04', 0.2, '#404a5c'),
-    createBroadSupercilium(WHITE, 0.18),
-    createHeadStripe('-1,0.2 -0.4,0.42 0.15,0.58', 0.1, WHITE),
+    head.fillPolygon('-1.1,0.1! -0.4,-0.1 0.5,-0.2 1.2,0 1.1,0.45 0.3,0.56 -0.4,0.36', '#66758d'),
+    head.drawStroke('-1.1,0 -0.36,-0.12 0.4,-0.04', 0.2, '#404a5c'),
+    createBroadSupercilium(WARM_WHITE, 0.18),
+    head.drawStroke('-1,0.2 -0.4,0.42 0.15,0.58', 0.1, WARM_WHITE),
   ],
 };
 const maleGreyWagtail: Figure = {
@@ -61,9 +55,9 @@ const maleGreyWagtail: Figure = {
   },
   wing: { all: '#2e2e32', lesserCoverts: '#6c737d', tertials: { color: '#26262a', edge: '#f0eedc', edgeWidth: 3 } },
   marks: [
-    createHeadPatch('-1.3,0.14! -0.7,0.26 0.1,0.66 0,1.2 -0.5,1.65 -1.3,1.6!', BLACK),
-    createHeadStripe('-1.02,0.17 -0.4,0.38 0.35,0.72', 0.19, WHITE),
-    createBroadSupercilium(WHITE, 0.14),
+    head.fillPolygon('-1.3,0.14! -0.7,0.26 0.1,0.66 0,1.2 -0.5,1.65 -1.3,1.6!', SOFT_BLACK),
+    head.drawStroke('-1.02,0.17 -0.4,0.38 0.35,0.72', 0.19, WARM_WHITE),
+    createBroadSupercilium(WARM_WHITE, 0.14),
   ],
 };
 const maleCitrineWagtail: Figure = {
@@ -73,9 +67,9 @@ const maleCitrineWagtail: Figure = {
   proportions: { tailLength: 0.9, legLength: 1.05 },
   upperparts: '#858b93',
   underparts: '#f8dd2a',
-  regions: { flanks: '#c4c4a0', vent: WHITE, hood: '#f9dc20' },
-  wing: createWagtailWing(WHITE, '#7c828a', 0.22),
-  marks: [createBodyPatch('1.3,-0.1! 1.55,0.25 2.1,0.52! 2.2,0.25 2.1,-0.1!', BLACK)],
+  regions: { flanks: '#c4c4a0', vent: WARM_WHITE, hood: '#f9dc20' },
+  wing: createWagtailWing(WARM_WHITE, '#7c828a', 0.22),
+  marks: [body.fillPolygon('1.3,-0.1! 1.55,0.25 2.1,0.52! 2.2,0.25 2.1,-0.1!', SOFT_BLACK)],
 };
 
 export const figures: Figure[] = [
@@ -84,12 +78,12 @@ export const figures: Figure[] = [
     speciesId: 'motacilla-alba',
     plumage: 'summer',
     upperparts: '#8f949b',
-    underparts: WHITE,
-    regions: { uppertailCoverts: { color: '#45474c', edge: 'soft' }, flanks: '#c6c9cc', hood: WHITE },
-    wing: createWagtailWing(WHITE, '#868b92', 0.18),
+    underparts: WARM_WHITE,
+    regions: { uppertailCoverts: { color: '#45474c', edge: 'soft' }, flanks: '#c6c9cc', hood: WARM_WHITE },
+    wing: createWagtailWing(WARM_WHITE, '#868b92', 0.18),
     marks: [
-      createHeadPatch('-0.42,-1.1! -0.3,-0.58 0.3,-0.36 0.66,0.1 0.95,0.5 1.6,0.3! 1.4,-1!', BLACK),
-      createBodyPatch('-0.1,1.1! 0,0.8 0.6,0.76 1.3,0.66 1.9,0.52 2.4,0.68 2.6,1.1!', BLACK),
+      head.fillPolygon('-0.42,-1.1! -0.3,-0.58 0.3,-0.36 0.66,0.1 0.95,0.5 1.6,0.3! 1.4,-1!', SOFT_BLACK),
+      body.fillPolygon('-0.1,1.1! 0,0.8 0.6,0.76 1.3,0.66 1.9,0.52 2.4,0.68 2.6,1.1!', SOFT_BLACK),
     ],
   },
   {
@@ -105,7 +99,7 @@ export const figures: Figure[] = [
       malar: '#8a8984',
     },
     wing: createWagtailWing('#e8e5da', '#8f8f88'),
-    marks: [createBodyPatch('1.9,1.1! 1.85,0.8 1.45,0.56! 2.1,0.68 2.35,1.1!', '#4a4948')],
+    marks: [body.fillPolygon('1.9,1.1! 1.85,0.8 1.45,0.56! 2.1,0.68 2.35,1.1!', '#4a4948')],
   },
   maleYellowWagtail,
   {
@@ -128,7 +122,7 @@ export const figures: Figure[] = [
     ...maleGreyWagtail,
     plumage: 'female',
     underparts: '#f4e68a',
-    regions: { ...maleGreyWagtail.regions, foreneck: WHITE, throat: WHITE },
+    regions: { ...maleGreyWagtail.regions, foreneck: WARM_WHITE, throat: WARM_WHITE },
     marks: [createBroadSupercilium('#f1ecdc', 0.13)],
   },
   maleCitrineWagtail,
@@ -138,7 +132,7 @@ export const figures: Figure[] = [
     underparts: '#f3eab0',
     regions: {
       flanks: '#c8c8bc',
-      vent: WHITE,
+      vent: WARM_WHITE,
       foreneck: '#f5df58',
       face: '#f5df58',
       throat: '#f5df58',
@@ -154,7 +148,7 @@ export const figures: Figure[] = [
     upperparts: '#8a8a86',
     underparts: '#f3f2ec',
     regions: { flanks: '#d6d6d0', earCoverts: '#6c6d6e', crown: '#7d7e7e', lores: '#45464a' },
-    wing: createWagtailWing(WHITE, '#83837f', 0.1),
-    marks: [createBroadSupercilium(WHITE, 0.2)],
+    wing: createWagtailWing(WARM_WHITE, '#83837f', 0.1),
+    marks: [createBroadSupercilium(WARM_WHITE, 0.2)],
   },
 ];

@@ -2,15 +2,10 @@ import { redstart } from '../bodyPlans/redstart';
 import { robin } from '../bodyPlans/robin';
 import { thrush } from '../bodyPlans/thrush';
 import type { Figure } from '../core/types';
-import {
-  BLACK,
-  createBodyPatch,
-  createFacePatch,
-  createHeadPatch,
-  createPlainWing,
-  createThinBill,
-  WHITE,
-} from '../passerineParts';
+import { createThinBill } from './shared/bills';
+import { body, head } from './shared/marks';
+import { SOFT_BLACK, WARM_WHITE } from './shared/paints';
+import { createFacePatch, createPlainWing } from './shared/songbirds';
 
 const redstartBase = {
   plan: redstart,
@@ -28,7 +23,10 @@ export const figures: Figure[] = [
     underparts: '#ec9a4c',
     regions: { rump: '#e0732c', belly: '#f5e2c6', breast: '#e5762a', vent: '#f1c48e' },
     wing: createPlainWing('#4a423d', '#84766a', '#5f5e63'),
-    marks: [createHeadPatch('-1.3,-0.3! -0.85,-0.68 -0.4,-0.6 0.45,-0.24! -0.4,-0.2', WHITE), createFacePatch(BLACK)],
+    marks: [
+      head.fillPolygon('-1.3,-0.3! -0.85,-0.68 -0.4,-0.6 0.45,-0.24! -0.4,-0.2', WARM_WHITE),
+      createFacePatch(SOFT_BLACK),
+    ],
   },
   {
     ...redstartBase,
@@ -57,10 +55,10 @@ export const figures: Figure[] = [
     wing: {
       all: '#303136',
       coverts: '#3c3e45',
-      secondaries: { color: '#45464b', edge: WHITE, edgeWidth: 4, outer: '#303136', outerCount: 2 },
+      secondaries: { color: '#45464b', edge: WARM_WHITE, edgeWidth: 4, outer: '#303136', outerCount: 2 },
       tertials: { color: '#303136', edge: '#e4e4e2', edgeWidth: 3 },
     },
-    marks: [{ ...createFacePatch(BLACK), edge: 'soft' }],
+    marks: [{ ...createFacePatch(SOFT_BLACK), edge: 'soft' }],
   },
   {
     ...redstartBase,
@@ -82,9 +80,9 @@ export const figures: Figure[] = [
     regions: { rump: '#e0732c' },
     wing: { all: '#222124' },
     marks: [
-      createBodyPatch('-0.1,-0.1! 0,0.45 1,0.42 1.7,0.34 1.95,-0.1!', '#c4c8ce'),
-      createFacePatch(BLACK),
-      { frame: 'wing', polygon: '0.45,-0.26! 0.58,-0.2! 0.54,0.1 0.44,0.22! 0.46,0', color: WHITE },
+      body.fillPolygon('-0.1,-0.1! 0,0.45 1,0.42 1.7,0.34 1.95,-0.1!', '#c4c8ce'),
+      createFacePatch(SOFT_BLACK),
+      { frame: 'wing', polygon: '0.45,-0.26! 0.58,-0.2! 0.54,0.1 0.44,0.22! 0.46,0', color: WARM_WHITE },
     ],
   },
   {
@@ -114,7 +112,7 @@ export const figures: Figure[] = [
     regions: { hood: '#7391ba', neck: '#7391ba' },
     wing: createPlainWing('#38322f', '#655a50'),
     tail: { color: '#7b4425', outer: '#d66a28', outerCount: 5 },
-    marks: [createBodyPatch('2.8,-0.1! 2.9,0.16 3.5,0.26 4.3,0.2 4.4,-0.1!', WHITE)],
+    marks: [body.fillPolygon('2.8,-0.1! 2.9,0.16 3.5,0.26 4.3,0.2 4.4,-0.1!', WARM_WHITE)],
   },
   {
     speciesId: 'monticola-solitarius',

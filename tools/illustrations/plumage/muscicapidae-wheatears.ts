@@ -1,23 +1,16 @@
 import { wheatear } from '../bodyPlans/wheatear';
 import type { FeatherStyle, Figure } from '../core/types';
-import {
-  BLACK,
-  createBodyPatch,
-  createBroadSupercilium,
-  createFacePatch,
-  createHeadPatch,
-  createHeadSpot,
-  createPlainWing,
-  createThinBill,
-  WHITE,
-} from '../passerineParts';
+import { createThinBill } from './shared/bills';
+import { body, head } from './shared/marks';
+import { SOFT_BLACK, WARM_WHITE } from './shared/paints';
+import { createBroadSupercilium, createFacePatch, createPlainWing } from './shared/songbirds';
 
 /** The central feathers and the terminal band of `bandLength` form the black T. */
 const createWheatearTail = (bandLength: number): FeatherStyle => ({
-  color: BLACK,
-  base: WHITE,
+  color: SOFT_BLACK,
+  base: WARM_WHITE,
   baseLength: 0.4,
-  outer: { color: WHITE, tip: BLACK, tipLength: bandLength },
+  outer: { color: WARM_WHITE, tip: SOFT_BLACK, tipLength: bandLength },
   outerCount: 5,
 });
 const wheatearBase = {
@@ -28,9 +21,12 @@ const wheatearBase = {
   tail: createWheatearTail(0.3),
 } satisfies Partial<Figure>;
 const slimProportions = { legLength: 0.88, plumpness: 0.9, tailLength: 1.12 };
-const whiteRump = createBodyPatch('4.5,-0.2! 4.6,0.4 4.9,1.1! 7,1.1! 7,-0.2!', WHITE);
-const blackMask = createHeadPatch('-1.2,-0.08! -0.4,-0.27 0.3,-0.16 0.66,0.16 0.36,0.42 -0.3,0.16 -1.15,0.12!', BLACK);
-const throatToWingPatch = createBodyPatch('0.9,0.45! 1.7,0.42 2.6,0.36! 2.6,0.6! 1.8,0.64 1.3,0.9!', BLACK);
+const whiteRump = body.fillPolygon('4.5,-0.2! 4.6,0.4 4.9,1.1! 7,1.1! 7,-0.2!', WARM_WHITE);
+const blackMask = head.fillPolygon(
+  '-1.2,-0.08! -0.4,-0.27 0.3,-0.16 0.66,0.16 0.36,0.42 -0.3,0.16 -1.15,0.12!',
+  SOFT_BLACK,
+);
+const throatToWingPatch = body.fillPolygon('0.9,0.45! 1.7,0.42 2.6,0.36! 2.6,0.6! 1.8,0.64 1.3,0.9!', SOFT_BLACK);
 
 export const figures: Figure[] = [
   {
@@ -43,9 +39,9 @@ export const figures: Figure[] = [
       breast: '#f0d7ac',
       foreneck: '#f0d2a2',
       throat: { color: '#f2dab0', edge: 'soft' },
-      submoustachial: WHITE,
+      submoustachial: WARM_WHITE,
     },
-    marks: [whiteRump, createBroadSupercilium(WHITE, 0.2), blackMask],
+    marks: [whiteRump, createBroadSupercilium(WARM_WHITE, 0.2), blackMask],
   },
   {
     ...wheatearBase,
@@ -78,7 +74,7 @@ export const figures: Figure[] = [
       supercilium: '#f7f0e0',
       lores: '#3a312a',
     },
-    wing: { ...createPlainWing('#7d6b54', '#d3bf9c', '#b29c7a'), alula: BLACK },
+    wing: { ...createPlainWing('#7d6b54', '#d3bf9c', '#b29c7a'), alula: SOFT_BLACK },
     tail: createWheatearTail(0.44),
     marks: [whiteRump],
   },
@@ -90,10 +86,10 @@ export const figures: Figure[] = [
     proportions: { legLength: 0.95, tailLength: 1.08 },
     upperparts: '#d2b484',
     underparts: '#f5eddc',
-    regions: { breast: '#ecd6ae', supercilium: WHITE },
+    regions: { breast: '#ecd6ae', supercilium: WARM_WHITE },
     wing: { all: '#252325', tertials: { color: '#252325', edge: '#e0d0b0', edgeWidth: 3 } },
-    tail: BLACK,
-    marks: [whiteRump, throatToWingPatch, createFacePatch(BLACK)],
+    tail: SOFT_BLACK,
+    marks: [whiteRump, throatToWingPatch, createFacePatch(SOFT_BLACK)],
   },
   {
     ...wheatearBase,
@@ -104,7 +100,7 @@ export const figures: Figure[] = [
     underparts: '#f6ecd8',
     regions: {
       breast: '#ecc68c',
-      throat: { color: WHITE, edge: 'soft' },
+      throat: { color: WARM_WHITE, edge: 'soft' },
       supercilium: { color: '#f7ecd4', edge: 'soft' },
     },
     tail: createWheatearTail(0.16),
@@ -116,10 +112,10 @@ export const figures: Figure[] = [
     plumage: 'male',
     proportions: slimProportions,
     upperparts: '#efe6d4',
-    underparts: WHITE,
+    underparts: WARM_WHITE,
     regions: { breast: '#f3e6cc', crown: { color: '#dcd7cd', edge: 'soft' } },
     tail: createWheatearTail(0.16),
-    marks: [whiteRump, createFacePatch(BLACK), createHeadSpot([-0.96, -0.2, 0.2, 0.16], BLACK)],
+    marks: [whiteRump, createFacePatch(SOFT_BLACK), head.fillEllipse([-0.96, -0.2, 0.2, 0.16], SOFT_BLACK)],
   },
   {
     ...wheatearBase,
@@ -127,9 +123,9 @@ export const figures: Figure[] = [
     plumage: 'male',
     proportions: slimProportions,
     upperparts: '#e9e7e2',
-    underparts: WHITE,
+    underparts: WARM_WHITE,
     regions: {
-      mantle: { color: BLACK, edge: 'feathered' },
+      mantle: { color: SOFT_BLACK, edge: 'feathered' },
       breast: '#f1e7d2',
       crown: { color: '#d8d6d2', edge: 'soft' },
     },
@@ -137,7 +133,7 @@ export const figures: Figure[] = [
     marks: [
       whiteRump,
       { ...throatToWingPatch, polygon: '0.9,0.5 1.6,0.3 2.6,0.2 2.6,0.6 2.1,0.7 1.95,1.1! 1,1.1!' },
-      createFacePatch(BLACK),
+      createFacePatch(SOFT_BLACK),
     ],
   },
 ];

@@ -2,18 +2,10 @@ import { bluethroat } from '../bodyPlans/bluethroat';
 import { chat } from '../bodyPlans/chat';
 import { robin } from '../bodyPlans/robin';
 import type { Figure } from '../core/types';
-import {
-  BLACK,
-  createBodyPatch,
-  createBroadSupercilium,
-  createFacePatch,
-  createHeadPatch,
-  createHeadStripe,
-  createPlainWing,
-  createStreakedPaint,
-  createThinBill,
-  WHITE,
-} from '../passerineParts';
+import { createThinBill } from './shared/bills';
+import { body, head } from './shared/marks';
+import { createFaintStreaks, SOFT_BLACK, softenEdge, WARM_WHITE } from './shared/paints';
+import { createBroadSupercilium, createFacePatch, createPlainWing } from './shared/songbirds';
 
 const maleBluethroat: Figure = {
   speciesId: 'luscinia-svecica',
@@ -34,7 +26,7 @@ const maleBluethroat: Figure = {
       edge: 'soft',
       pattern: { kind: 'streaks', color: '#b89a6c', size: 0.5, opacity: 0.5 },
     },
-    crown: createStreakedPaint('#6a5741', '#4a3c2d'),
+    crown: createFaintStreaks('#6a5741', '#4a3c2d'),
     lateralCrownStripe: { color: '#382c22', opacity: 0.8 },
     lores: '#352b23',
   },
@@ -50,11 +42,11 @@ const maleBluethroat: Figure = {
     outerCount: 5,
   },
   marks: [
-    createBodyPatch('2,1.1! 2,0.56 2.5,0.55 2.95,0.72 3.14,1.1!', '#d98b48', 'soft'),
-    createBodyPatch('2,1.1! 2,0.56 2.5,0.55 2.86,0.74 2.98,1.1!', '#c6571f'),
-    createBodyPatch('1.6,1.1! 1.7,0.56 2.25,0.54 2.58,0.74 2.7,1.1!', WHITE),
-    createBodyPatch('1.2,1.1! 1.3,0.56 2.08,0.51 2.48,0.74 2.6,1.1!', '#14172a'),
-    createBodyPatch('-0.1,1.1! 0,0.8 0.6,0.69 1.2,0.54 1.95,0.53 2.33,0.74 2.44,1.1!', '#1a5fd6'),
+    body.fillPolygon('2,1.1! 2,0.56 2.5,0.55 2.95,0.72 3.14,1.1!', softenEdge('#d98b48')),
+    body.fillPolygon('2,1.1! 2,0.56 2.5,0.55 2.86,0.74 2.98,1.1!', '#c6571f'),
+    body.fillPolygon('1.6,1.1! 1.7,0.56 2.25,0.54 2.58,0.74 2.7,1.1!', WARM_WHITE),
+    body.fillPolygon('1.2,1.1! 1.3,0.56 2.08,0.51 2.48,0.74 2.6,1.1!', '#14172a'),
+    body.fillPolygon('-0.1,1.1! 0,0.8 0.6,0.69 1.2,0.54 1.95,0.53 2.33,0.74 2.44,1.1!', '#1a5fd6'),
     {
       frame: 'body',
       polygon: '0.3,1.1! 0.5,0.84 1.2,0.66 1.9,0.64 2.2,0.8 2.3,1.1!',
@@ -62,7 +54,7 @@ const maleBluethroat: Figure = {
       edge: 'soft',
       pattern: { kind: 'streaks', color: '#8fd0ff', size: 0.4, opacity: 0.45 },
     },
-    { frame: 'head', ellipse: [-0.7, 1.42, 0.58, 0.36], ...createStreakedPaint('#cf5520', '#e47a35', 0.4) },
+    { frame: 'head', ellipse: [-0.7, 1.42, 0.58, 0.36], ...createFaintStreaks('#cf5520', '#e47a35', 0.4) },
     createBroadSupercilium('#faf4e2', 0.19),
   ],
 };
@@ -83,13 +75,13 @@ const maleBluetail: Figure = {
   bill: createThinBill(0.46, 0.19),
   legs: { color: '#3a302c' },
   upperparts: '#35609f',
-  underparts: WHITE,
+  underparts: WARM_WHITE,
   regions: { rump: '#3f8be0', lores: '#1c2c4c', earCoverts: { color: '#294b82', edge: 'soft' } },
   wing: { ...createPlainWing('#3a4150', '#5a7cac', '#35609f'), lesserCoverts: '#4596ea' },
   tail: { color: '#2c5cab', edge: '#4f94e6' },
   marks: [
-    createBodyPatch('2.5,0.55! 2.7,0.74 3.6,0.84 4.5,0.76 4.4,0.55!', '#f0952c', 'soft'),
-    createBodyPatch('0.1,0.6! 0.2,0.8 1,0.76 2,0.68 2.6,0.52! 2.4,0.3! 1,0.4!', '#35609f'),
+    body.fillPolygon('2.5,0.55! 2.7,0.74 3.6,0.84 4.5,0.76 4.4,0.55!', softenEdge('#f0952c')),
+    body.fillPolygon('0.1,0.6! 0.2,0.8 1,0.76 2,0.68 2.6,0.52! 2.4,0.3! 1,0.4!', '#35609f'),
     createBroadSupercilium('#b4d8f8', 0.14),
   ],
 };
@@ -123,9 +115,9 @@ export const figures: Figure[] = [
     wing: createPlainWing('#63523a', '#9c8558', '#85724c'),
     tail: { color: '#6f5a3c', edge: '#8d744a' },
     marks: [
-      createBodyPatch('0.3,0.1 0.62,0.2 1.2,0.3 2.1,0.38 2.8,0.56 3.05,0.8 2.6,1 0.5,0.8', '#a9b3b8', 'soft'),
-      createBodyPatch('1,1.1! 1,0.6! 1.3,0.5 1.9,0.46 2.55,0.56 2.92,0.76 2.9,1.1!', '#e8752a'),
-      createHeadPatch('-1.4,-0.5! -0.72,-0.52 -0.2,-0.42 0.14,-0.05 0.32,0.5 0.36,1.2! -1.4,1.3!', '#e8752a'),
+      body.fillPolygon('0.3,0.1 0.62,0.2 1.2,0.3 2.1,0.38 2.8,0.56 3.05,0.8 2.6,1 0.5,0.8', softenEdge('#a9b3b8')),
+      body.fillPolygon('1,1.1! 1,0.6! 1.3,0.5 1.9,0.46 2.55,0.56 2.92,0.76 2.9,1.1!', '#e8752a'),
+      head.fillPolygon('-1.4,-0.5! -0.72,-0.52 -0.2,-0.42 0.14,-0.05 0.32,0.5 0.36,1.2! -1.4,1.3!', '#e8752a'),
     ],
   },
   {
@@ -192,13 +184,13 @@ export const figures: Figure[] = [
     legs: { color: '#a58d7e' },
     upperparts: '#7d6a4a',
     underparts: '#ece5d4',
-    regions: { flanks: '#bfa982', breast: '#9b9a94', foreneck: '#9b9a94', supercilium: WHITE, lores: BLACK },
+    regions: { flanks: '#bfa982', breast: '#9b9a94', foreneck: '#9b9a94', supercilium: WARM_WHITE, lores: SOFT_BLACK },
     wing: createPlainWing('#63513a', '#9a8054', '#7d6a4a'),
     tail: '#6a563c',
     marks: [
-      createHeadPatch('-1.3,0! -0.5,0.08 -0.05,0.45 0,1.1 -0.45,1.5 -1.3,1.5!', '#26242a'),
-      createHeadPatch('-1.3,0.26! -0.8,0.34 -0.3,0.66 -0.14,1.05 -0.5,1.38 -1.3,1.36!', '#e81f34'),
-      createHeadStripe('-0.98,0.16 -0.5,0.3 0.02,0.56', 0.17, WHITE),
+      head.fillPolygon('-1.3,0! -0.5,0.08 -0.05,0.45 0,1.1 -0.45,1.5 -1.3,1.5!', '#26242a'),
+      head.fillPolygon('-1.3,0.26! -0.8,0.34 -0.3,0.66 -0.14,1.05 -0.5,1.38 -1.3,1.36!', '#e81f34'),
+      head.drawStroke('-0.98,0.16 -0.5,0.3 0.02,0.56', 0.17, WARM_WHITE),
     ],
   },
   {
@@ -211,27 +203,27 @@ export const figures: Figure[] = [
     legs: { color: '#2e2a2a' },
     upperparts: '#6d7888',
     underparts: '#e58c38',
-    regions: { vent: WHITE },
+    regions: { vent: WARM_WHITE },
     wing: createPlainWing('#454b56', '#7f8998', '#6d7888'),
-    tail: BLACK,
+    tail: SOFT_BLACK,
     marks: [
-      createFacePatch(BLACK),
-      createHeadPatch('-1.3,0.2! -0.85,0.26 -0.5,0.7 -0.45,1.3! -1.3,1.4!', WHITE),
-      createBroadSupercilium(WHITE, 0.15),
+      createFacePatch(SOFT_BLACK),
+      head.fillPolygon('-1.3,0.2! -0.85,0.26 -0.5,0.7 -0.45,1.3! -1.3,1.4!', WARM_WHITE),
+      createBroadSupercilium(WARM_WHITE, 0.15),
     ],
   },
   maleBluetail,
   {
     ...maleBluetail,
     plumage: 'female',
-    eye: { ring: WHITE },
+    eye: { ring: WARM_WHITE },
     upperparts: '#84785a',
     underparts: '#f1ede2',
     regions: { uppertailCoverts: { color: '#5588c4', edge: 'soft' }, breast: '#c2baa4' },
     wing: createPlainWing('#62553f', '#9a875e', '#84785a'),
     marks: [
-      createBodyPatch('2.6,0.55! 2.8,0.74 3.6,0.84 4.5,0.76 4.4,0.55!', '#ec9f42', 'soft'),
-      createBodyPatch('0.1,0.6! 0.2,0.8 1,0.76 2,0.72 2.5,0.52! 2.3,0.36! 1,0.45!', '#968b6e', 'soft'),
+      body.fillPolygon('2.6,0.55! 2.8,0.74 3.6,0.84 4.5,0.76 4.4,0.55!', softenEdge('#ec9f42')),
+      body.fillPolygon('0.1,0.6! 0.2,0.8 1,0.76 2,0.72 2.5,0.52! 2.3,0.36! 1,0.45!', softenEdge('#968b6e')),
     ],
   },
 ];

@@ -1,6 +1,7 @@
 import { partridge } from '../bodyPlans/partridge';
 import type { Figure } from '../core/types';
-import { BLACK, WHITE, createPattern, head, headBehind } from './shared/waterbirdMarks';
+import { head, headBehind } from './shared/marks';
+import { BLACK, createPattern, WHITE } from './shared/paints';
 
 export const figures: Figure[] = [
   {

@@ -1,6 +1,6 @@
 import { oriole } from '../bodyPlans/oriole';
 import type { Figure } from '../core/types';
-import { createBodyStreaks, createFringedWing } from '../songbirdParts';
+import { createBodyStreaks, createFringedWing } from './shared/songbirds';
 
 const MALE: Figure = {
   speciesId: 'oriolus-oriolus',

@@ -1,29 +1,24 @@
 import { bustard } from '../bodyPlans/bustard';
-import type { Figure } from '../core/types';
-import {
-  createBars,
-  createChevrons,
-  createLegs,
-  createSpots,
-  createStreaks,
-  DARK_PRIMARIES,
-  type FigureBase,
-} from './shared/waderMarks';
+import { sampleRange } from '../core/geometry';
+import type { Figure, FigureBase } from '../core/types';
+import { body, headFront } from './shared/marks';
 import {
   BLACK,
-  body,
+  createBars,
+  createChevrons,
   createPattern,
-  createSeries,
+  createSpots,
+  createStreaks,
   diffuseEdge,
-  headFront,
   softenEdge,
   WHITE,
-} from './shared/waterbirdMarks';
+} from './shared/paints';
+import { createWaderLegs, DARK_PRIMARIES } from './shared/waders';
 
 const BUSTARD: FigureBase = {
   plan: bustard,
   bill: { shape: 'gamebird', length: 0.9, depth: 0.46, color: '#9a968a', tip: '#4a4640' },
-  legs: createLegs('#a59c84', 0.3),
+  legs: createWaderLegs('#a59c84', 0.3),
   upperparts: '#c9a874',
   underparts: WHITE,
   wing: {
@@ -56,7 +51,7 @@ export const figures: Figure[] = [
     marks: [
       body.fillBox([1.55, -0.2, 2.1, 1.2], diffuseEdge('#dca860')),
       body.fillPolygon('1.82,-0.2! 2.1,-0.2! 2.45,0.6 2.5,1.2! 1.9,1.2!', softenEdge('#a5512a')),
-      ...createSeries(5, (fraction) =>
+      ...sampleRange(5, (fraction) =>
         headFront.drawStroke(
           `-0.8,0.34 0,${0.55 + fraction * 0.3} ${1.3 - fraction * 0.5},${0.9 + fraction * 0.8}`,
           0.1,

@@ -1,6 +1,6 @@
 import { soaringOsprey } from '../bodyPlans/soaringRaptors';
 import type { Figure } from '../core/types';
-import { createCarpalPatch, createHookedBill, createTuckedFeet } from '../raptorParts';
+import { createCarpalPatch, createHookedBill, createTuckedFeet } from './shared/raptors';
 
 export const figures: Figure[] = [
   {

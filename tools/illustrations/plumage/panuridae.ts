@@ -1,7 +1,7 @@
 import { reedling } from '../bodyPlans/reedling';
 import type { Figure } from '../core/types';
-import { createHeadPatch } from '../passerineParts';
-import { createFringedWing } from '../songbirdParts';
+import { head } from './shared/marks';
+import { createFringedWing } from './shared/songbirds';
 
 const MALE: Figure = {
   speciesId: 'panurus-biarmicus',
@@ -20,7 +20,7 @@ const MALE: Figure = {
     primaries: { color: '#77706a', edge: '#fbfaf6', edgeWidth: 2.6 },
   },
   tail: { color: '#c4833f', edge: '#daa362', outer: '#ece4d6' },
-  marks: [createHeadPatch('-1,-0.06! -0.5,-0.24 -0.26,0.1 -0.14,0.7 -0.14,1.36! -0.52,0.8 -0.72,0.3', '#17171b')],
+  marks: [head.fillPolygon('-1,-0.06! -0.5,-0.24 -0.26,0.1 -0.14,0.7 -0.14,1.36! -0.52,0.8 -0.72,0.3', '#17171b')],
 };
 
 export const figures: Figure[] = [

@@ -1,8 +1,9 @@
 import { smallTit } from '../bodyPlans/smallTit';
 import { tit } from '../bodyPlans/tit';
 import type { Figure } from '../core/types';
-import { createHeadPatch, createHeadStripe } from '../passerineParts';
-import { createFringedWing, createWingBar } from '../songbirdParts';
+import { head } from './shared/marks';
+import { sharpenEdge } from './shared/paints';
+import { createFringedWing, createWingBar } from './shared/songbirds';
 
 const BLACK = '#15181f';
 const WHITE = '#fbfbf7';
@@ -51,10 +52,10 @@ export const figures: Figure[] = [
     tail: { color: '#3c76b8', edge: '#69a1d8' },
     marks: [
       { frame: 'body', ellipse: [1.6, 0.04, 0.3, 0.16], color: '#dce6ee', edge: 'soft' },
-      createHeadPatch('-0.72,-0.62! -0.3,-0.48 0.3,-0.42 0.86,-0.36! 0.7,-1.1! -0.5,-1.1!', '#3d8bd8'),
-      createHeadStripe('1.02,-0.3 0.92,0.25 0.5,0.74 -0.15,0.86 -0.7,0.7', [0.3, 0.34, 0.2, 0.15, 0.2], '#1d3569'),
-      createHeadPatch('-1.2,0.16! -0.86,0.2 -0.5,0.66 -0.5,0.9 -1.1,0.9!', '#18223f'),
-      createHeadStripe(NARROW_EYE_STRIPE, [0.12, 0.15, 0.12, 0.18], '#18264a'),
+      head.fillPolygon('-0.72,-0.62! -0.3,-0.48 0.3,-0.42 0.86,-0.36! 0.7,-1.1! -0.5,-1.1!', '#3d8bd8'),
+      head.drawStroke('1.02,-0.3 0.92,0.25 0.5,0.74 -0.15,0.86 -0.7,0.7', [0.3, 0.34, 0.2, 0.15, 0.2], '#1d3569'),
+      head.fillPolygon('-1.2,0.16! -0.86,0.2 -0.5,0.66 -0.5,0.9 -1.1,0.9!', '#18223f'),
+      head.drawStroke(NARROW_EYE_STRIPE, [0.12, 0.15, 0.12, 0.18], '#18264a'),
       { frame: 'body', stroke: '2.9,0.97 3.5,0.94 4.1,0.97', width: 14, color: '#3a4356' },
     ],
   },
@@ -76,8 +77,8 @@ export const figures: Figure[] = [
     },
     tail: { color: '#3a68b0', tip: WHITE, tipLength: 0.12, outer: WHITE, outerCount: 2 },
     marks: [
-      createHeadStripe(NARROW_EYE_STRIPE, [0.1, 0.13, 0.11, 0.16], '#1c2c56'),
-      createHeadStripe('1.05,-0.3 0.95,0.15 0.66,0.56', [0.28, 0.26, 0.03], '#23407c'),
+      head.drawStroke(NARROW_EYE_STRIPE, [0.1, 0.13, 0.11, 0.16], '#1c2c56'),
+      head.drawStroke('1.05,-0.3 0.95,0.15 0.66,0.56', [0.28, 0.26, 0.03], '#23407c'),
     ],
   },
   {
@@ -100,8 +101,8 @@ export const figures: Figure[] = [
     tail: { color: '#4d555e', edge: '#838e96' },
     marks: [
       { frame: 'body', polygon: '1.2,0.62 2,0.62 2.2,0.8 2.15,1.1! 1.2,1.1!', color: BLACK },
-      createHeadPatch('-0.82,0.14! -0.25,0.1 0.4,0.02 0.72,0.3 0.5,0.78 -0.05,0.72 -0.5,0.44', WHITE),
-      createHeadPatch('0.5,-0.8! 0.66,-0.44 1.02,-0.08 1.4,0.1! 1.4,-0.7!', WHITE),
+      head.fillPolygon('-0.82,0.14! -0.25,0.1 0.4,0.02 0.72,0.3 0.5,0.78 -0.05,0.72 -0.5,0.44', WHITE),
+      head.fillPolygon('0.5,-0.8! 0.66,-0.44 1.02,-0.08 1.4,0.1! 1.4,-0.7!', WHITE),
     ],
   },
   {
@@ -132,8 +133,8 @@ export const figures: Figure[] = [
         edge: 'feathered',
         pattern: { kind: 'scales', color: WHITE, size: 0.6, weight: 1.5 },
       },
-      createHeadStripe('-0.36,-0.13 0.15,-0.14 0.5,0.04 0.42,0.34 0.05,0.46', [0.1, 0.13, 0.17, 0.14, 0.03], BLACK),
-      createHeadStripe('0.92,-0.5 0.98,0.15 0.56,0.72 -0.1,0.92 -0.6,0.86', [0.16, 0.15, 0.13, 0.15, 0.24], BLACK),
+      head.drawStroke('-0.36,-0.13 0.15,-0.14 0.5,0.04 0.42,0.34 0.05,0.46', [0.1, 0.13, 0.17, 0.14, 0.03], BLACK),
+      head.drawStroke('0.92,-0.5 0.98,0.15 0.56,0.72 -0.1,0.92 -0.6,0.86', [0.16, 0.15, 0.13, 0.15, 0.24], BLACK),
     ],
   },
   {
@@ -155,7 +156,7 @@ export const figures: Figure[] = [
     wing: createFringedWing('#776650', '#927f65', '#8d7a61'),
     tail: { color: '#75654f', edge: '#927f65' },
     marks: [
-      createHeadPatch('-1.3,0.06! -0.7,0.08 -0.3,0.06 0.4,-0.04 0.95,0.04 1.3,0! 1.2,-1.2! -1.3,-1.2!', '#0f121b'),
+      head.fillPolygon('-1.3,0.06! -0.7,0.08 -0.3,0.06 0.4,-0.04 0.95,0.04 1.3,0! 1.2,-1.2! -1.3,-1.2!', '#0f121b'),
       {
         frame: 'head',
         stroke: '-0.6,-0.5 -0.1,-0.66 0.45,-0.54',
@@ -164,7 +165,7 @@ export const figures: Figure[] = [
         edge: 'soft',
         opacity: 0.75,
       },
-      createHeadPatch('-1.2,0.16! -0.9,0.2 -0.72,0.44 -0.8,0.58 -1.2,0.6!', BLACK, 'sharp'),
+      head.fillPolygon('-1.2,0.16! -0.9,0.2 -0.72,0.44 -0.8,0.58 -1.2,0.6!', sharpenEdge(BLACK)),
       { frame: 'bill', ellipse: [0.14, -0.04, 0.15, 0.13], color: '#f0f0ea' },
     ],
   },
@@ -186,7 +187,7 @@ export const figures: Figure[] = [
     },
     tail: { color: '#5c5b57', edge: '#a4a39d' },
     marks: [
-      createHeadPatch('-1.3,0.06! -0.7,0.07 -0.3,0.05 0.4,-0.06 1,0.1 1.5,0.2! 1.7,-1.2! -1.3,-1.2!', '#24211f'),
+      head.fillPolygon('-1.3,0.06! -0.7,0.07 -0.3,0.05 0.4,-0.06 1,0.1 1.5,0.2! 1.7,-1.2! -1.3,-1.2!', '#24211f'),
       {
         frame: 'head',
         polygon: '-1.3,0.14! -0.86,0.2 -0.52,0.56 -0.3,0.9 -0.66,1 -1.3,1!',

@@ -2,27 +2,25 @@ import { accentor } from '../bodyPlans/accentor';
 import { bunting } from '../bodyPlans/bunting';
 import { sparrow } from '../bodyPlans/sparrow';
 import type { Figure } from '../core/types';
+import { createConicalBill } from './shared/bills';
+import { body, head } from './shared/marks';
+import { SOFT_BLACK, softenEdge, WARM_WHITE } from './shared/paints';
 import {
-  BLACK,
   createBarredWing,
-  createBodyPatch,
   createBreastStreaks,
   createBroadSupercilium,
-  createConicalBill,
   createEarCovertBorder,
   createFlankStreaks,
-  createHeadStripe,
   createMantleStreaks,
   createPlainWing,
   createWhiteSidedTail,
-  WHITE,
-} from '../passerineParts';
+} from './shared/songbirds';
 
 const americanSparrowBase = {
   plan: accentor,
   proportions: { head: 1.04, tailLength: 1.08, tailShape: 'notched' },
   legs: { color: '#cfa288' },
-  wing: createBarredWing('#382b21', '#a86c3c', WHITE, '#94704a'),
+  wing: createBarredWing('#382b21', '#a86c3c', WARM_WHITE, '#94704a'),
   tail: { color: '#5f4c3a', edge: '#977c58' },
 } satisfies Partial<Figure>;
 const mantleStreaks = createMantleStreaks('#33251b', 8, '#d6bf98');
@@ -40,16 +38,16 @@ export const figures: Figure[] = [
       flanks: '#bfae92',
       breast: '#a0a2a7',
       hood: { color: '#95989e', edge: 'soft' },
-      bib: WHITE,
-      crown: BLACK,
-      crownStripe: WHITE,
-      eyeStripe: BLACK,
+      bib: WARM_WHITE,
+      crown: SOFT_BLACK,
+      crownStripe: WARM_WHITE,
+      eyeStripe: SOFT_BLACK,
     },
     marks: [
       ...mantleStreaks,
-      createBroadSupercilium(WHITE, 0.22),
-      createHeadStripe('-1.04,-0.1 -0.75,-0.28 -0.42,-0.37', 0.2, '#f6d220'),
-      createHeadStripe('-0.82,0.2 -0.46,0.58 -0.32,0.98 -0.7,1.14', 0.05, '#3a3838'),
+      createBroadSupercilium(WARM_WHITE, 0.22),
+      head.drawStroke('-1.04,-0.1 -0.75,-0.28 -0.42,-0.37', 0.2, '#f6d220'),
+      head.drawStroke('-0.82,0.2 -0.46,0.58 -0.32,0.98 -0.7,1.14', 0.05, '#3a3838'),
     ],
   },
   {
@@ -66,13 +64,13 @@ export const figures: Figure[] = [
       neck: '#a4a7ae',
       hood: { color: '#a4a7ae', edge: 'soft' },
       throat: { color: '#cfd0d3', edge: 'soft' },
-      crown: BLACK,
-      crownStripe: WHITE,
+      crown: SOFT_BLACK,
+      crownStripe: WARM_WHITE,
     },
     marks: [
       ...createMantleStreaks('#5f3c26', 8, '#c9c6c0'),
-      createHeadStripe('-0.5,-0.33 0.2,-0.33 1.05,-0.02', 0.22, WHITE),
-      createHeadStripe('-0.8,-0.25 -0.3,-0.13 0.3,-0.1 0.95,0.16', 0.14, BLACK),
+      head.drawStroke('-0.5,-0.33 0.2,-0.33 1.05,-0.02', 0.22, WARM_WHITE),
+      head.drawStroke('-0.8,-0.25 -0.3,-0.13 0.3,-0.1 0.95,0.16', 0.14, SOFT_BLACK),
     ],
   },
   {
@@ -88,9 +86,9 @@ export const figures: Figure[] = [
     regions: { flanks: '#d9be94', breast: '#cdcdcc', hood: { color: '#b6b8bc', edge: 'soft' }, crown: '#a64e24' },
     marks: [
       ...mantleStreaks,
-      createHeadStripe('-0.25,-0.13 0.25,-0.08 0.75,0.1', 0.13, '#a0522a'),
+      head.drawStroke('-0.25,-0.13 0.25,-0.08 0.75,0.1', 0.13, '#a0522a'),
       { frame: 'body', ellipse: [2.3, 0.93, 0.14, 0.06], color: '#3a3330' },
-      createBodyPatch('2,0.45 2.1,0.6 2.5,0.62 2.5,0.45', '#bf8450', 'soft'),
+      body.fillPolygon('2,0.45 2.1,0.6 2.5,0.62 2.5,0.45', softenEdge('#bf8450')),
     ],
   },
   {
@@ -104,7 +102,7 @@ export const figures: Figure[] = [
     regions: {
       flanks: '#d9cab0',
       face: '#aaa69e',
-      throat: WHITE,
+      throat: WARM_WHITE,
       crown: '#74462a',
       crownStripe: '#a9a59c',
       supercilium: '#cfccc4',
@@ -129,10 +127,10 @@ export const figures: Figure[] = [
     bill: createConicalBill(0.44, 0.37, '#ecccc4'),
     upperparts: '#50545e',
     underparts: '#5c606a',
-    regions: { vent: WHITE, hood: { color: '#464a53', edge: 'soft' }, lores: { color: '#26282e', edge: 'soft' } },
+    regions: { vent: WARM_WHITE, hood: { color: '#464a53', edge: 'soft' }, lores: { color: '#26282e', edge: 'soft' } },
     wing: createPlainWing('#3a3c43', '#757982', '#50545e'),
     tail: createWhiteSidedTail('#33353b', '#54575f'),
-    marks: [createBodyPatch('2.75,1.1! 2.95,0.8 3.8,0.72 5,0.6! 5,1.1!', WHITE)],
+    marks: [body.fillPolygon('2.75,1.1! 2.95,0.8 3.8,0.72 5,0.6! 5,1.1!', WARM_WHITE)],
   },
   {
     speciesId: 'calamospiza-melanocorys',
@@ -142,14 +140,14 @@ export const figures: Figure[] = [
     proportions: { head: 0.95, tailLength: 0.92 },
     bill: createConicalBill(0.58, 0.52, '#8f9cb0', '#b4bfcc'),
     legs: { color: '#7d6254' },
-    upperparts: BLACK,
+    upperparts: SOFT_BLACK,
     underparts: '#202024',
     wing: {
       all: '#202024',
-      medianCoverts: WHITE,
-      greaterCoverts: WHITE,
-      tertials: { color: '#202024', edge: WHITE, edgeWidth: 2.6 },
+      medianCoverts: WARM_WHITE,
+      greaterCoverts: WARM_WHITE,
+      tertials: { color: '#202024', edge: WARM_WHITE, edgeWidth: 2.6 },
     },
-    tail: { color: '#202024', tip: WHITE, tipLength: 0.07 },
+    tail: { color: '#202024', tip: WARM_WHITE, tipLength: 0.07 },
   },
 ];

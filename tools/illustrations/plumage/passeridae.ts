@@ -1,20 +1,13 @@
 import { sparrow } from '../bodyPlans/sparrow';
 import type { Color, Figure, WingPlumage } from '../core/types';
-import {
-  BLACK,
-  createBarredWing,
-  createBodyPatch,
-  createConicalBill,
-  createHeadPatch,
-  createHeadSpot,
-  createHeadStripe,
-  createMantleStreaks,
-  WHITE,
-} from '../passerineParts';
+import { createConicalBill } from './shared/bills';
+import { body, head } from './shared/marks';
+import { SOFT_BLACK, WARM_WHITE } from './shared/paints';
+import { createBarredWing, createMantleStreaks } from './shared/songbirds';
 
 const sparrowWing: WingPlumage = {
   ...createBarredWing('#33271e', '#b07a40', '#c99c62', '#8a4824'),
-  medianCoverts: { color: '#33271e', tip: WHITE, tipLength: 0.42 },
+  medianCoverts: { color: '#33271e', tip: WARM_WHITE, tipLength: 0.42 },
 };
 const sparrowBase = {
   plan: sparrow,
@@ -24,7 +17,7 @@ const sparrowBase = {
 } satisfies Partial<Figure>;
 const mantleStreaks = createMantleStreaks('#271e17', 9, '#d6b57e');
 const createCheek = (color: Color) =>
-  createHeadPatch('-0.9,0.16! -0.3,0.08 0.35,0.06 0.8,0.4 0.6,0.9 -0.2,1.05 -0.6,0.6', color);
+  head.fillPolygon('-0.9,0.16! -0.3,0.08 0.35,0.06 0.8,0.4 0.6,0.9 -0.2,1.05 -0.6,0.6', color);
 
 export const figures: Figure[] = [
   {
@@ -38,11 +31,11 @@ export const figures: Figure[] = [
     marks: [
       ...mantleStreaks,
       createCheek('#d6d5d1'),
-      createHeadPatch('-1.3,-0.14! -0.85,-0.22 -0.3,-0.4 0.4,-0.46 1.1,-0.3! 1.1,-1.3! -1.3,-1.3!', '#82858a'),
-      createHeadPatch('-1.2,-0.14! -0.4,-0.28 -0.14,-0.1 -0.4,0.05 -1.1,0.2!', BLACK),
-      createBodyPatch('-0.1,1.1! 0,0.76 0.6,0.8 1.2,0.82 1.7,0.68 2.25,0.72 2.5,1.1!', '#211f20'),
+      head.fillPolygon('-1.3,-0.14! -0.85,-0.22 -0.3,-0.4 0.4,-0.46 1.1,-0.3! 1.1,-1.3! -1.3,-1.3!', '#82858a'),
+      head.fillPolygon('-1.2,-0.14! -0.4,-0.28 -0.14,-0.1 -0.4,0.05 -1.1,0.2!', SOFT_BLACK),
+      body.fillPolygon('-0.1,1.1! 0,0.76 0.6,0.8 1.2,0.82 1.7,0.68 2.25,0.72 2.5,1.1!', '#211f20'),
       { frame: 'body', box: [2.1, 0.7, 2.6, 1], pattern: { kind: 'spots', color: '#211f20', size: 0.8 } },
-      createHeadSpot([-0.14, -0.26, 0.07, 0.04], WHITE),
+      head.fillEllipse([-0.14, -0.26, 0.07, 0.04], WARM_WHITE),
     ],
   },
   {
@@ -62,7 +55,7 @@ export const figures: Figure[] = [
     wing: createBarredWing('#40342a', '#b0925f', '#e0d2b4', '#917a58'),
     marks: [
       ...createMantleStreaks('#382d23', 8, '#dcc596'),
-      createHeadStripe('-0.4,-0.32 0.2,-0.3 0.85,-0.05', 0.18, '#dfcca2'),
+      head.drawStroke('-0.4,-0.32 0.2,-0.3 0.85,-0.05', 0.18, '#dfcca2'),
     ],
   },
   {
@@ -80,11 +73,11 @@ export const figures: Figure[] = [
     },
     marks: [
       ...mantleStreaks,
-      createCheek(WHITE),
-      createHeadStripe('0.2,0.8 0.8,0.52 1.3,0.16', [0.3, 0.3, 0.2], WHITE),
-      createHeadSpot([0.1, 0.42, 0.24, 0.2, -20], BLACK),
-      createHeadPatch('-1.2,-0.12! -0.4,-0.24 -0.1,-0.04 -0.4,0.07 -1.1,0.2!', BLACK),
-      createHeadPatch('-1.3,0.14! -0.82,0.2 -0.58,0.58 -0.46,1.02 -0.75,1.14 -1.3,1!', BLACK),
+      createCheek(WARM_WHITE),
+      head.drawStroke('0.2,0.8 0.8,0.52 1.3,0.16', [0.3, 0.3, 0.2], WARM_WHITE),
+      head.fillEllipse([0.1, 0.42, 0.24, 0.2, -20], SOFT_BLACK),
+      head.fillPolygon('-1.2,-0.12! -0.4,-0.24 -0.1,-0.04 -0.4,0.07 -1.1,0.2!', SOFT_BLACK),
+      head.fillPolygon('-1.3,0.14! -0.82,0.2 -0.58,0.58 -0.46,1.02 -0.75,1.14 -1.3,1!', SOFT_BLACK),
     ],
   },
   {
@@ -94,17 +87,17 @@ export const figures: Figure[] = [
     bill: createConicalBill(0.55, 0.5, '#252324'),
     upperparts: '#5d4a38',
     underparts: '#f0ede5',
-    regions: { rump: '#7d766b', cap: '#86401f', lores: BLACK },
+    regions: { rump: '#7d766b', cap: '#86401f', lores: SOFT_BLACK },
     marks: [
-      ...createMantleStreaks(BLACK, 11, '#eee0c0'),
-      createCheek(WHITE),
-      createBodyPatch('-0.1,1.1! 0,0.76 0.6,0.8 1.2,0.8 1.7,0.56 2.4,0.56 2.65,1.1!', BLACK),
+      ...createMantleStreaks(SOFT_BLACK, 11, '#eee0c0'),
+      createCheek(WARM_WHITE),
+      body.fillPolygon('-0.1,1.1! 0,0.76 0.6,0.8 1.2,0.8 1.7,0.56 2.4,0.56 2.65,1.1!', SOFT_BLACK),
       {
         frame: 'body',
         box: [2.4, 0.55, 4.7, 0.92],
-        pattern: { kind: 'drops', color: BLACK, size: 1.25, density: 1.5 },
+        pattern: { kind: 'drops', color: SOFT_BLACK, size: 1.25, density: 1.5 },
       },
-      createHeadStripe('-0.9,-0.2 -0.4,-0.33 0,-0.26', 0.07, WHITE),
+      head.drawStroke('-0.9,-0.2 -0.4,-0.33 0,-0.26', 0.07, WARM_WHITE),
     ],
   },
 ];

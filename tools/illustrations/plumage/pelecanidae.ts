@@ -1,7 +1,8 @@
 import { pelican } from '../bodyPlans/pelican';
 import type { Figure } from '../core/types';
-import { HOOKED_SEABIRD_BILL } from './shared/seabirdBills';
-import { billFront, body, diffuseEdge, head, headBehind, sharpenEdge } from './shared/waterbirdMarks';
+import { HOOKED_SEABIRD_BILL } from './shared/bills';
+import { billFront, body, head, headBehind } from './shared/marks';
+import { diffuseEdge, sharpenEdge } from './shared/paints';
 
 const createPouch = (color: string) =>
   billFront.fillPolygon('-0.14,0.4! 0.45,0.34 0.92,0.3! 0.62,1.1 0.28,2 0.02,2.2 -0.12,1.5', color);

@@ -1,17 +1,9 @@
 import { cormorant } from '../bodyPlans/cormorant';
 import type { Figure, WingPlumage } from '../core/types';
-import { HOOKED_SEABIRD_BILL } from './shared/seabirdBills';
-import {
-  BLACK,
-  body,
-  createPattern,
-  head,
-  headBehind,
-  overrideHead,
-  sharpenEdge,
-  softenEdge,
-  WHITE,
-} from './shared/waterbirdMarks';
+import { HOOKED_SEABIRD_BILL } from './shared/bills';
+import { body, head, headBehind } from './shared/marks';
+import { BLACK, createPattern, sharpenEdge, softenEdge, WHITE } from './shared/paints';
+import { overrideHead } from './shared/planOverrides';
 
 const createScaledWing = (color: string, edge: string): WingPlumage => ({
   all: '#202124',

@@ -1,31 +1,14 @@
 import { capercaillie } from '../bodyPlans/capercaillie';
 import { displayingBlackGrouse } from '../bodyPlans/displayingBlackGrouse';
 import { grouse } from '../bodyPlans/grouse';
-import type { Bill, Feathers, Figure, Paint, WingPlumage } from '../core/types';
-import { createHood } from './shared/duckMarks';
-import {
-  BLACK,
-  WHITE,
-  body,
-  createPattern,
-  createSeries,
-  diffuseEdge,
-  head,
-  headBehind,
-  headFront,
-  plan,
-  planBehind,
-  planFront,
-  softenEdge,
-} from './shared/waterbirdMarks';
+import { sampleRange } from '../core/geometry';
+import type { Feathers, Figure, Paint, WingPlumage } from '../core/types';
+import { createGamebirdBill } from './shared/bills';
+import { createHood } from './shared/ducks';
+import { body, head, headBehind, headFront, plan, planBehind, planFront } from './shared/marks';
+import { BLACK, createPattern, diffuseEdge, softenEdge, WHITE } from './shared/paints';
 
 const COMB_COLOR = '#e0261e';
-const createBill = (length: number, depth: number, color = '#222022'): Bill => ({
-  shape: 'gamebird',
-  length,
-  depth,
-  color,
-});
 const createComb = (height: number) =>
   headFront.fillPolygon(
     `-0.66,-0.3! -0.62,${-0.36 - height * 0.7} -0.32,${-0.36 - height} 0,${-0.36 - height * 0.6} 0,-0.26! -0.32,-0.35`,
@@ -57,9 +40,9 @@ const ROCK_PTARMIGAN = {
   ...PTARMIGAN,
   speciesId: 'lagopus-muta',
   setting: 'rock',
-  bill: createBill(0.42, 0.34),
+  bill: createGamebirdBill(0.42, 0.34),
 } as const;
-const WILLOW_PTARMIGAN = { ...PTARMIGAN, speciesId: 'lagopus-lagopus', bill: createBill(0.5, 0.46) };
+const WILLOW_PTARMIGAN = { ...PTARMIGAN, speciesId: 'lagopus-lagopus', bill: createGamebirdBill(0.5, 0.46) };
 const WINTER = { plumage: 'winter', upperparts: WHITE, wing: { all: WHITE, scapulars: WHITE } } as const;
 const createSummerUpperparts = (paint: Paint) =>
   body.fillPolygon('-1,-1! 7,-1! 7,0.45! 4,0.4 3,0.55 2.85,1.2! -1,1.2!', paint);
@@ -75,7 +58,7 @@ function formatPolarPoint(centerX: number, centerY: number, radius: number, degr
   const radians = (degrees * Math.PI) / 180;
   return `${(centerX + radius * Math.cos(radians)).toFixed(1)},${(centerY - radius * Math.sin(radians)).toFixed(1)}`;
 }
-const CAPERCAILLIE_FAN = createSeries(15, (t) => {
+const CAPERCAILLIE_FAN = sampleRange(15, (t) => {
   const degrees = 122 - 132 * t;
   const formatPoint = (radius: number, offset: number) => formatPolarPoint(650, 410, radius, degrees + offset);
   return [
@@ -90,14 +73,14 @@ const CAPERCAILLIE_FAN = createSeries(15, (t) => {
   ];
 }).flat();
 const LYRE_TAIL = [
-  ...createSeries(4, (t) =>
+  ...sampleRange(4, (t) =>
     planBehind.drawStroke(
       `680,370 ${664 + 34 * t},250 ${620 + 44 * t},${160 - 6 * t} ${556 + 30 * t},${150 - 34 * t} ${526 + 6 * t},${196 - 56 * t}`,
       [34, 36, 30, 22, 6],
       t < 0.5 ? '#14161e' : '#1d2232',
     ),
   ),
-  ...createSeries(4, (t) =>
+  ...sampleRange(4, (t) =>
     planBehind.drawStroke(
       `690,390 790,${346 - 44 * t} ${872 + 8 * t},${334 - 54 * t} ${906 + 34 * t},${386 - 60 * t} ${876 + 66 * t},${436 - 36 * t}`,
       [34, 36, 30, 22, 6],
@@ -105,7 +88,7 @@ const LYRE_TAIL = [
     ),
   ),
   planBehind.fillPolygon('680,380! 660,190! 770,200 850,290!', '#181a24'),
-  ...createSeries(9, (t) =>
+  ...sampleRange(9, (t) =>
     planFront.drawStroke(
       `700,392 ${formatPolarPoint(700, 392, 100, 92 - 76 * t)} ${formatPolarPoint(700, 392, 150 + 46 * Math.sin(Math.PI * t), 94 - 78 * t)}`,
       [14, 34, 42, 38, 8],
@@ -121,7 +104,7 @@ export const figures: Figure[] = [
     plan: grouse,
     setting: 'conifer',
     proportions: { tailLength: 1.2, neck: 0.92 },
-    bill: createBill(0.42, 0.36),
+    bill: createGamebirdBill(0.42, 0.36),
     legs: { color: '#8a8078', thigh: '#c9c0b2', feathering: 0.7 },
     upperparts: '#8c8880',
     underparts: '#ece6d8',
@@ -138,7 +121,7 @@ export const figures: Figure[] = [
     },
     tail: { color: '#96948e', bands: [[0.74, 0.92, BLACK]], tip: WHITE, tipLength: 0.07 },
     marks: [
-      ...createSeries(5, (t) =>
+      ...sampleRange(5, (t) =>
         headBehind.drawStroke(
           `${-0.5 + 0.8 * t},-0.5 ${-0.1 + 0.7 * t},${-0.94 + 0.2 * t} ${0.4 + 0.66 * t},${-1.3 + 0.44 * t}`,
           [0.4, 0.28, 0.02],
@@ -203,7 +186,7 @@ export const figures: Figure[] = [
     marks: [
       ...CAPERCAILLIE_FAN,
       plan.fillEllipse([226, 370, 56, 84, -14], diffuseEdge('#125a48')),
-      ...createSeries(6, (t) =>
+      ...sampleRange(6, (t) =>
         headBehind.drawStroke(
           `${-0.7 + 0.8 * t},0.4 ${-0.86 + 0.9 * t},0.95 ${-0.9 + 1.1 * t},${1.3 + 0.4 * Math.sin(Math.PI * t)}`,
           [0.4, 0.3, 0.02],
@@ -220,7 +203,7 @@ export const figures: Figure[] = [
     plumage: 'female',
     plan: grouse,
     proportions: { neck: 1.14, head: 0.92, tailLength: 1.3, tailShape: 'rounded', tailWidth: 1.3 },
-    bill: createBill(0.62, 0.48, '#5c554a'),
+    bill: createGamebirdBill(0.62, 0.48, '#5c554a'),
     legs: { color: '#6a6054', thigh: '#b4a484', feathering: 0.9 },
     upperparts: '#8e6a3e',
     underparts: '#dcc8a0',
@@ -237,7 +220,7 @@ export const figures: Figure[] = [
     speciesId: 'lyrurus-tetrix',
     plumage: 'male',
     plan: displayingBlackGrouse,
-    bill: createBill(0.48, 0.4),
+    bill: createGamebirdBill(0.48, 0.4),
     legs: { color: '#5c554c', thigh: '#77726a', feathering: 0.9 },
     upperparts: '#171a26',
     underparts: '#15161c',
@@ -260,7 +243,7 @@ export const figures: Figure[] = [
     plumage: 'female',
     plan: grouse,
     proportions: { tailShape: 'notched', head: 0.94 },
-    bill: createBill(0.48, 0.4),
+    bill: createGamebirdBill(0.48, 0.4),
     legs: { color: '#6a6054', thigh: '#b4a890', feathering: 0.9 },
     upperparts: '#846a48',
     underparts: '#9c8664',

@@ -1,29 +1,12 @@
 import { partridge } from '../bodyPlans/partridge';
 import { pheasant } from '../bodyPlans/pheasant';
-import type { Bill, Feathers, Figure, Paint } from '../core/types';
-import { createHood, vermiculate } from './shared/duckMarks';
-import {
-  BLACK,
-  WHITE,
-  body,
-  createPattern,
-  createSeries,
-  head,
-  headBehind,
-  headFront,
-  plan,
-  planFront,
-  sharpenEdge,
-  softenEdge,
-  tail,
-} from './shared/waterbirdMarks';
+import { sampleRange } from '../core/geometry';
+import type { Feathers, Figure, Paint } from '../core/types';
+import { createGamebirdBill } from './shared/bills';
+import { createHood } from './shared/ducks';
+import { body, head, headBehind, headFront, plan, planFront, tail } from './shared/marks';
+import { BLACK, createPattern, createVermiculation, sharpenEdge, softenEdge, WHITE } from './shared/paints';
 
-const createBill = (length: number, depth: number, color: string): Bill => ({
-  shape: 'gamebird',
-  length,
-  depth,
-  color,
-});
 const createStreakedFeathers = (color: string, barColor: string, shaftColor: string): Feathers => ({
   color,
   bars: barColor,
@@ -33,7 +16,7 @@ const createStreakedFeathers = (color: string, barColor: string, shaftColor: str
   centerWidth: 0.2,
 });
 const createFlankBars = (width: number, paint: Paint, offsetX = 0) =>
-  createSeries(8, (t) => {
+  sampleRange(8, (t) => {
     const [x, y] = [340 + 250 * t + offsetX, 366 + 88 * t];
     return plan.drawStroke(`${x + 10},${y} ${x + 8},${y + 40 - 10 * t} ${x - 16},${y + 84 - 26 * t}`, width, paint);
   });
@@ -44,7 +27,7 @@ const QUAIL = {
   plumage: 'male',
   plan: partridge,
   proportions: { neck: 0.8, head: 1.08, tailLength: 0.72, legLength: 0.9, wingLength: 1.06 },
-  bill: createBill(0.38, 0.3, '#57504a'),
+  bill: createGamebirdBill(0.38, 0.3, '#57504a'),
   legs: { color: '#dcb094' },
   upperparts: '#96764c',
   underparts: '#e8d6b0',
@@ -66,7 +49,7 @@ const createQuailRegions = (breastColor: string, faceColor: string): Figure['reg
   crownStripe: '#e6d2a0',
   supercilium: '#f6ead0',
 });
-const QUAIL_FLANK_STREAKS = createSeries(
+const QUAIL_FLANK_STREAKS = sampleRange(
   3,
   (t) => `${350 - 20 * t},${376 + 50 * t} ${460 - 20 * t},${436 + 44 * t} ${620 - 50 * t},${478 + 34 * t}`,
 ).flatMap((line) => [plan.drawStroke(line, 20, '#45301c'), plan.drawStroke(line, 10, '#f8eed2')]);
@@ -75,7 +58,7 @@ const ALECTORIS = {
   plumage: 'adult',
   plan: partridge,
   proportions: { neck: 1.08 },
-  bill: createBill(0.5, 0.38, '#d8282a'),
+  bill: createGamebirdBill(0.5, 0.38, '#d8282a'),
   eye: { ring: '#d8282a', ringWidth: 0.4 },
   legs: { color: '#d8403c' },
   underparts: '#dcaa66',
@@ -91,13 +74,13 @@ export const figures: Figure[] = [
     speciesId: 'perdix-perdix',
     plumage: 'male',
     plan: partridge,
-    bill: createBill(0.44, 0.36, '#b4b4a0'),
+    bill: createGamebirdBill(0.44, 0.36, '#b4b4a0'),
     legs: { color: '#a8a08c' },
     upperparts: '#8e806a',
     underparts: '#b4b6b6',
     regions: {
       body: createPattern(undefined, 'vermiculation', '#45464a', { opacity: 0.4 }),
-      neck: { ...vermiculate('#a6a9ac'), edge: 'soft' },
+      neck: { ...createVermiculation('#a6a9ac'), edge: 'soft' },
       vent: '#e2d8c2',
       rump: createPattern(undefined, 'bars', '#7c4424', { density: 0.4 }),
     },
@@ -121,7 +104,7 @@ export const figures: Figure[] = [
     plumage: 'male',
     plan: pheasant,
     proportions: { tailLength: 1.55 },
-    bill: createBill(0.6, 0.42, '#d8d4b0'),
+    bill: createGamebirdBill(0.6, 0.42, '#d8d4b0'),
     legs: createPheasantLegs('#8c867c'),
     upperparts: '#dca42c',
     underparts: '#96481e',
@@ -148,7 +131,7 @@ export const figures: Figure[] = [
     plumage: 'male',
     plan: pheasant,
     proportions: { tailLength: 1.2 },
-    bill: createBill(0.55, 0.4, '#e2c458'),
+    bill: createGamebirdBill(0.55, 0.4, '#e2c458'),
     eye: { iris: '#f0e6a0' },
     legs: createPheasantLegs('#d2b060'),
     upperparts: '#f4c424',
@@ -160,7 +143,7 @@ export const figures: Figure[] = [
       plan.fillEllipse([270, 292, 70, 36, 16], createPattern('#186448', 'scales', BLACK, { size: 0.8 })),
       tail.fillBox([0, -1, 1, 1], createPattern(undefined, 'spots', '#33261a', { size: 0.5 })),
       planFront.fillPolygon('160,140 204,150 246,236 226,270 170,262 150,200', '#f09424'),
-      ...createSeries(6, (t) =>
+      ...sampleRange(6, (t) =>
         planFront.drawStroke(
           `${156 + 6 * t},${178 + 76 * t} ${180 + 20 * t},${180 + 82 * t} ${206 + 36 * t},${162 + 82 * t}`,
           5,
@@ -168,7 +151,7 @@ export const figures: Figure[] = [
         ),
       ),
       headFront.drawStroke('-0.85,-0.44 0,-0.76 1,-0.46 1.8,0.3', [0.2, 0.6, 0.45, 0.04], '#f8d22c'),
-      ...createSeries(3, (t) =>
+      ...sampleRange(3, (t) =>
         planFront.drawStroke(`540,${376 + 16 * t} 640,${374 + 20 * t} ${760 - 40 * t},${366 + 40 * t}`, 12, '#d8281e'),
       ),
     ],
@@ -177,7 +160,7 @@ export const figures: Figure[] = [
     speciesId: 'phasianus-colchicus',
     plumage: 'male',
     plan: pheasant,
-    bill: createBill(0.66, 0.44, '#e4dcae'),
+    bill: createGamebirdBill(0.66, 0.44, '#e4dcae'),
     eye: { iris: '#e8b030' },
     legs: { ...createPheasantLegs('#948c7c'), thigh: '#4a3428' },
     upperparts: '#ac5a26',
@@ -212,7 +195,7 @@ export const figures: Figure[] = [
     plumage: 'female',
     plan: pheasant,
     proportions: { tailLength: 0.72, neck: 0.94 },
-    bill: createBill(0.6, 0.42, '#b8ac8c'),
+    bill: createGamebirdBill(0.6, 0.42, '#b8ac8c'),
     eye: { iris: '#a8702c', ring: '#e8dcc0' },
     legs: createPheasantLegs('#a09884'),
     upperparts: '#b0905e',

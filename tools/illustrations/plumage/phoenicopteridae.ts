@@ -1,6 +1,8 @@
 import { flamingo } from '../bodyPlans/flamingo';
+import { sampleRange } from '../core/geometry';
 import type { BillOutline, Figure } from '../core/types';
-import { BLACK, createSeries, diffuseEdge, head, planFront } from './shared/waterbirdMarks';
+import { head, planFront } from './shared/marks';
+import { BLACK, diffuseEdge } from './shared/paints';
 
 const BENT_BILL: BillOutline = {
   culmen: '0,-0.5 0.42,-0.46 0.72,-0.2 0.93,0.55 1,1.3',
@@ -40,7 +42,7 @@ function createFlamingo(
     tail: bodyColor,
     marks: [
       head.fillPolygon('-1.2,-0.4! -0.3,-0.16! -1.2,0.5!', billColor),
-      ...createSeries(5, (t) =>
+      ...sampleRange(5, (t) =>
         planFront.drawStroke(
           `${540 - 40 * t},${268 + 24 * t} ${620 - 50 * t},${302 + 16 * t} ${674 - 70 * t},${366 + 6 * t}`,
           13,

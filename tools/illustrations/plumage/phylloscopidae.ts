@@ -1,14 +1,9 @@
 import { leafWarbler } from '../bodyPlans/leafWarbler';
 import type { Color, Figure, Mark, WingPlumage } from '../core/types';
-import { createHeadStripe } from '../passerineParts';
-import {
-  createFringedWing,
-  createPlainUpperparts,
-  createStreaks,
-  createSupercilium,
-  createWarblerBill,
-  createWingBar,
-} from '../songbirdParts';
+import { createWarblerBill } from './shared/bills';
+import { head } from './shared/marks';
+import { createBoldStreaks } from './shared/paints';
+import { createFringedWing, createPlainUpperparts, createSupercilium, createWingBar } from './shared/songbirds';
 
 const PALE_YELLOW = '#f3eec2';
 const BASE = {
@@ -24,7 +19,7 @@ const LONG_EYE_STRIPE = '-1.12,0.02 -0.36,-0.12 0.25,-0.1 0.92,0.06';
 function createFaceMarks(cheek: Color, eyeStripe: Color, supercilium: Mark): Mark[] {
   return [
     { frame: 'head', ellipse: [-0.08, 0.2, 0.56, 0.26], color: cheek, edge: 'soft', opacity: 0.8 },
-    createHeadStripe(LONG_EYE_STRIPE, 0.16, eyeStripe),
+    head.drawStroke(LONG_EYE_STRIPE, 0.16, eyeStripe),
     supercilium,
   ];
 }
@@ -59,7 +54,7 @@ export const figures: Figure[] = [
     underparts: '#f5f3e2',
     regions: {
       foreneck: '#f2ecb6',
-      breast: { ...createStreaks('#f1ebb8', '#eee090', 0.9, 0.8), edge: 'diffuse' },
+      breast: { ...createBoldStreaks('#f1ebb8', '#eee090', 0.9, 0.8), edge: 'diffuse' },
       throat: { color: '#f2ecb6', edge: 'soft' },
     },
     marks: createFaceMarks('#cbca88', '#62663e', createSupercilium('#f4eb9c', 0.72, 0.19)),
@@ -80,7 +75,7 @@ export const figures: Figure[] = [
     },
     marks: [
       createSupercilium('#d3c898', 0.3, 0.12),
-      createHeadStripe('-0.54,-0.04 -0.36,0.06 -0.18,-0.04', 0.075, '#fbf9ee'),
+      head.drawStroke('-0.54,-0.04 -0.36,0.06 -0.18,-0.04', 0.075, '#fbf9ee'),
     ],
   },
   {
@@ -182,7 +177,7 @@ export const figures: Figure[] = [
     tail: { color: '#51573c', edge: '#98ad50' },
     marks: [
       ...createFaceMarks('#c9cb7c', '#313b22', createSupercilium('#f9de3e', 1, 0.26)),
-      createHeadStripe('-0.95,-0.34 -0.52,-0.7 0.15,-0.79 0.9,-0.48', 0.17, '#f3ea94'),
+      head.drawStroke('-0.95,-0.34 -0.52,-0.7 0.15,-0.79 0.9,-0.48', 0.17, '#f3ea94'),
       { frame: 'body', box: [4.55, -1, 5.6, 0.44], color: '#f8ea66' },
     ],
   },
@@ -235,7 +230,7 @@ export const figures: Figure[] = [
     tail: { color: '#545840', edge: '#8fa84c' },
     marks: [
       ...createFaceMarks('#cfd2b4', '#38412f', createSupercilium('#f8f6de', 1, 0.19)),
-      createHeadStripe('-0.4,-0.74 0.2,-0.78 0.96,-0.42', 0.15, '#dde0c4'),
+      head.drawStroke('-0.4,-0.74 0.2,-0.78 0.96,-0.42', 0.15, '#dde0c4'),
     ],
   },
   {
@@ -283,7 +278,7 @@ export const figures: Figure[] = [
     marks: createFaceMarks(
       '#c6cbaa',
       '#525d40',
-      createHeadStripe('-1.08,-0.18 -0.5,-0.34 0.25,-0.35 0.92,-0.14', [0.14, 0.17, 0.22, 0.04], '#f4f2cf'),
+      head.drawStroke('-1.08,-0.18 -0.5,-0.34 0.25,-0.35 0.92,-0.14', [0.14, 0.17, 0.22, 0.04], '#f4f2cf'),
     ),
   },
   {
@@ -305,7 +300,7 @@ export const figures: Figure[] = [
       ...createFaceMarks(
         '#b4b88a',
         '#383f26',
-        createHeadStripe('-0.86,-0.2 -0.4,-0.34 0.3,-0.32 1.08,-0.2', 0.17, PALE_YELLOW),
+        head.drawStroke('-0.86,-0.2 -0.4,-0.34 0.3,-0.32 1.08,-0.2', 0.17, PALE_YELLOW),
       ),
       {
         frame: 'head',

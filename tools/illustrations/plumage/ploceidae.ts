@@ -1,6 +1,9 @@
 import { sparrow } from '../bodyPlans/sparrow';
 import type { Figure } from '../core/types';
-import { BLACK, createBarredWing, createConicalBill, createHeadPatch, createMantleStreaks } from '../passerineParts';
+import { createConicalBill } from './shared/bills';
+import { head } from './shared/marks';
+import { SOFT_BLACK } from './shared/paints';
+import { createBarredWing, createMantleStreaks } from './shared/songbirds';
 
 export const figures: Figure[] = [
   {
@@ -9,7 +12,7 @@ export const figures: Figure[] = [
     plan: sparrow,
     setting: 'reed',
     proportions: { tailLength: 0.82, head: 0.94, plumpness: 0.92 },
-    bill: createConicalBill(0.72, 0.44, BLACK),
+    bill: createConicalBill(0.72, 0.44, SOFT_BLACK),
     eye: { iris: '#f4ecb8', size: 1.1 },
     legs: { color: '#7f8c9e' },
     upperparts: '#b9b238',
@@ -19,7 +22,7 @@ export const figures: Figure[] = [
     tail: { color: '#6d6c34', edge: '#b2ac40' },
     marks: [
       ...createMantleStreaks('#84822e', 5),
-      createHeadPatch('-1.4,-1! -0.25,-1! -0.05,-0.4 0.35,0.1 0.15,0.65 -0.7,1.5! -1.4,1.4!', BLACK),
+      head.fillPolygon('-1.4,-1! -0.25,-1! -0.05,-0.4 0.35,0.1 0.15,0.65 -0.7,1.5! -1.4,1.4!', SOFT_BLACK),
     ],
   },
 ];

@@ -1,19 +1,11 @@
 import { largeGrebe } from '../bodyPlans/largeGrebe';
 import { smallGrebe } from '../bodyPlans/smallGrebe';
+import { sampleRange } from '../core/geometry';
 import type { Figure, Paint } from '../core/types';
-import { createFlank, createHood, createStern } from './shared/duckMarks';
-import {
-  BLACK,
-  WHITE,
-  body,
-  createPattern,
-  createSeries,
-  head,
-  headBehind,
-  headFront,
-  overrideHead,
-  softenEdge,
-} from './shared/waterbirdMarks';
+import { createFlank, createHood, createStern } from './shared/ducks';
+import { body, head, headBehind, headFront } from './shared/marks';
+import { BLACK, createPattern, softenEdge, WHITE } from './shared/paints';
+import { overrideHead } from './shared/planOverrides';
 
 const LARGE_FLANK = '350,525! 336,474 376,444 470,438 600,440 700,440 744,466 720,525!';
 const SMALL_FLANK = '370,520! 352,456 390,410 480,400 590,398 690,396 730,430 706,490 680,520!';
@@ -97,7 +89,7 @@ export const figures: Figure[] = [
       headFront.fillPolygon('-0.7,0.4 -0.2,-0.1 0.9,-0.3 1.22,0.3 0.8,0.9 0,0.98', { color: BLACK, edge: 'feathered' }),
       createCap(BLACK, 0.6),
       head.drawStroke('-1.05,0.06 -0.7,-0.06 -0.36,-0.14', 0.09, '#b8482c'),
-      ...createSeries(7, (t) =>
+      ...sampleRange(7, (t) =>
         headFront.drawStroke(
           `-0.24,-0.17 0.4,${-0.52 + 0.36 * t} ${1.06 + 0.26 * t},${-0.94 + 0.8 * t}`,
           [0.1, 0.24, 0.22, 0.03],
@@ -156,7 +148,7 @@ export const figures: Figure[] = [
       body.fillBox([-1, 0.28, 2.4, 2], WHITE),
       createCap('#201d1c', -0.38),
       LORAL_LINE,
-      ...createSeries(6, (t) =>
+      ...sampleRange(6, (t) =>
         headBehind.drawStroke(
           `${-0.3 + 0.6 * t},-0.5 ${0.3 + 0.5 * t},${-0.96 + 0.3 * t} ${0.8 + 0.66 * t},${-1.5 + 0.66 * t}`,
           [0.4, 0.3, 0.03],
@@ -196,7 +188,7 @@ export const figures: Figure[] = [
     underparts: '#1d1c1e',
     marks: [
       headBehind.fillPolygon('-0.84,-0.5 -0.5,-1 -0.06,-1.18 0.5,-0.86 0.96,-0.3 0,0', '#1d1c1e'),
-      ...createSeries(10, (t) =>
+      ...sampleRange(10, (t) =>
         headFront.drawStroke(
           `-0.18,-0.16 ${0.36 - 0.2 * t},${-0.2 + 0.44 * t} ${1 - 0.56 * t * t},${-0.24 + 0.98 * t}`,
           [0.04, 0.1, 0.01],

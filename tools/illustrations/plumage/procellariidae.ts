@@ -1,6 +1,7 @@
 import { fulmar, shearwater } from '../bodyPlans/glidingSeabirds';
 import type { Figure, Mark, PointList } from '../core/types';
-import { bill, BLACK, body, createPattern, head, softenEdge, WHITE } from './shared/waterbirdMarks';
+import { bill, body, head } from './shared/marks';
+import { BLACK, createPattern, softenEdge, WHITE } from './shared/paints';
 
 const createUnderwingMark = (polygon: PointList, color: string): Mark => ({
   frame: 'wing',

@@ -1,16 +1,9 @@
 import { accentor } from '../bodyPlans/accentor';
 import type { Figure } from '../core/types';
-import {
-  BLACK,
-  createBarredWing,
-  createBroadSupercilium,
-  createFlankStreaks,
-  createHeadSpot,
-  createMantleStreaks,
-  createStreakedPaint,
-  createThinBill,
-  WHITE,
-} from '../passerineParts';
+import { createThinBill } from './shared/bills';
+import { head } from './shared/marks';
+import { createFaintStreaks, SOFT_BLACK, WARM_WHITE } from './shared/paints';
+import { createBarredWing, createBroadSupercilium, createFlankStreaks, createMantleStreaks } from './shared/songbirds';
 
 const accentorBase = {
   plan: accentor,
@@ -33,8 +26,8 @@ export const figures: Figure[] = [
       flanks: '#b09772',
       breast: '#868c98',
       hood: { color: '#838a98', edge: 'soft' },
-      earCoverts: { ...createStreakedPaint('#7b654c', '#b8a688', 0.35), edge: 'soft' },
-      crown: { ...createStreakedPaint('#7b6a56', '#473a2c'), edge: 'soft' },
+      earCoverts: { ...createFaintStreaks('#7b654c', '#b8a688', 0.35), edge: 'soft' },
+      crown: { ...createFaintStreaks('#7b6a56', '#473a2c'), edge: 'soft' },
     },
     marks: [
       ...createMantleStreaks('#30241a', 9),
@@ -55,11 +48,11 @@ export const figures: Figure[] = [
       hood: { color: '#8d8f94', edge: 'soft' },
       breast: '#96979a',
       vent: { color: '#ddd8d0', pattern: { kind: 'chevrons', color: '#4a3c32' } },
-      bib: { color: WHITE, pattern: { kind: 'spots', color: BLACK, size: 0.5, density: 1.2 } },
+      bib: { color: WARM_WHITE, pattern: { kind: 'spots', color: SOFT_BLACK, size: 0.5, density: 1.2 } },
     },
     wing: {
-      ...createBarredWing('#3a3029', '#a5805a', WHITE, '#8d8a84'),
-      greaterCoverts: { color: '#211e1d', tip: WHITE, tipLength: 0.1 },
+      ...createBarredWing('#3a3029', '#a5805a', WARM_WHITE, '#8d8a84'),
+      greaterCoverts: { color: '#211e1d', tip: WARM_WHITE, tipLength: 0.1 },
     },
     tail: { color: '#453b33', tip: '#e6d9c2', tipLength: 0.06 },
     marks: [
@@ -91,7 +84,7 @@ export const figures: Figure[] = [
       ...createMantleStreaks('#5f3220', 8),
       ...createFlankStreaks('#a5683a'),
       createBroadSupercilium('#ecc57e', 0.28),
-      createHeadSpot([0.42, 0.26, 0.1, 0.08], '#e8c078'),
+      head.fillEllipse([0.42, 0.26, 0.1, 0.08], '#e8c078'),
     ],
   },
   {

@@ -1,4 +1,4 @@
-import { PARROT_BILL, parrot } from '../bodyPlans/parrot';
+import { parrot, PARROT_BILL } from '../bodyPlans/parrot';
 import type { Figure, Mark } from '../core/types';
 
 export const figures: Figure[] = [

@@ -1,7 +1,7 @@
 import { bulbul } from '../bodyPlans/bulbul';
 import type { Figure } from '../core/types';
-import { createHeadPatch } from '../passerineParts';
-import { createFringedWing } from '../songbirdParts';
+import { head } from './shared/marks';
+import { createFringedWing } from './shared/songbirds';
 
 const BLACK = '#1a1a1f';
 
@@ -18,7 +18,7 @@ export const figures: Figure[] = [
     regions: { hood: BLACK, undertailCoverts: '#f3c422' },
     wing: createFringedWing('#6d655a', '#9d9485', '#968d7e'),
     tail: { color: '#6d655a', bands: [[0.55, 0.92, '#242327']], tip: '#f8f6f0', tipLength: 0.09 },
-    marks: [createHeadPatch('-0.56,0.18! 0,0.02 0.56,0.06 0.62,0.5 0.1,0.7 -0.3,0.5', '#fbfaf5')],
+    marks: [head.fillPolygon('-0.56,0.18! 0,0.02 0.56,0.06 0.62,0.5 0.1,0.7 -0.3,0.5', '#fbfaf5')],
   },
   {
     speciesId: 'hypsipetes-leucocephalus',

@@ -1,19 +1,11 @@
 import { crake } from '../bodyPlans/crake';
 import { rail } from '../bodyPlans/rail';
 import { swimmingCoot } from '../bodyPlans/swimmingCoot';
-import type { Color, Figure, Mark, WingPlumage } from '../core/types';
-import {
-  createBars,
-  createDrops,
-  createLegs,
-  createMantleLines,
-  createPlainWing,
-  createSpots,
-  createStreaks,
-  createWingStroke,
-  type FigureBase,
-} from './shared/waderMarks';
-import { BLACK, body, createSeries, head, headFront, softenEdge, WHITE } from './shared/waterbirdMarks';
+import { sampleRange } from '../core/geometry';
+import type { Color, Figure, FigureBase, Mark, WingPlumage } from '../core/types';
+import { body, head, headFront } from './shared/marks';
+import { BLACK, createBars, createDrops, createSpots, createStreaks, softenEdge, WHITE } from './shared/paints';
+import { createMantleLines, createPlainWaderWing, createWaderLegs, createWingStroke } from './shared/waders';
 
 const SLATE = '#6d7a8a';
 const OLIVE = '#86693f';
@@ -23,7 +15,7 @@ const createRailWing = (color: Color): WingPlumage => {
 };
 const createFlankBars = (groundColor: Color, start: number, width = 7): Mark[] => [
   body.fillBox([start, 0.5, 5.35, 1.2], softenEdge(groundColor)),
-  ...createSeries(Math.round((5.2 - start) * 5), (fraction) => {
+  ...sampleRange(Math.round((5.2 - start) * 5), (fraction) => {
     const x = start + 0.1 + fraction * (5.1 - start);
     return body.drawStroke(`${x},0.5 ${x + 0.05},0.68 ${x - 0.02},0.84 ${x + 0.02},1`, width, WHITE);
   }),
@@ -38,7 +30,7 @@ const CRAKE: FigureBase = {
   plan: crake,
   bill: { shape: 'conical', length: 0.7, depth: 0.38, color: '#8fae4c' },
   eye: { iris: '#b8281e' },
-  legs: createLegs('#8a9a52', 0.35),
+  legs: createWaderLegs('#8a9a52', 0.35),
   upperparts: OLIVE,
   underparts: SLATE,
   regions: {
@@ -64,7 +56,7 @@ const COOT: FigureBase = {
   upperparts: '#34373d',
   underparts: '#3d4046',
   regions: { head: '#131417', neck: '#17181b' },
-  wing: createPlainWing('#35383e', undefined, '#25272b'),
+  wing: createPlainWaderWing('#35383e', undefined, '#25272b'),
   tail: '#25272b',
 };
 const MOORHEN: FigureBase = {
@@ -73,16 +65,16 @@ const MOORHEN: FigureBase = {
   setting: 'grass',
   proportions: { plumpness: 1.08, wingLength: 1.05 },
   bill: { shape: 'conical', length: 0.82, depth: 0.44, color: '#dc2820', tip: '#f0d02c', tipLength: 0.36 },
-  legs: createLegs('#a3b244', 0.37),
+  legs: createWaderLegs('#a3b244', 0.37),
   upperparts: '#4a3f2e',
   underparts: '#394050',
   regions: { head: '#1d2028', neck: '#282d38' },
-  wing: createPlainWing('#4d412e'),
+  wing: createPlainWaderWing('#4d412e'),
   tail: '#25221e',
 };
 const MOORHEN_MARKS: Mark[] = [
   body.fillBox([5.3, 0.42, 6.3, 1.2], WHITE),
-  ...createSeries(5, (fraction) =>
+  ...sampleRange(5, (fraction) =>
     createWingStroke(
       `${0.12 + fraction * 0.5},${0.34 + 0.1 * Math.sin(fraction * 2.6)} ${0.28 + fraction * 0.5},${0.42 + 0.05 * Math.sin(fraction * 3.4)}`,
       9,
@@ -107,7 +99,7 @@ export const figures: Figure[] = [
       lowerColor: '#e03c2a',
       tip: '#4a2c26',
     },
-    legs: createLegs('#bb8c78', 0.35),
+    legs: createWaderLegs('#bb8c78', 0.35),
     marks: [...createFlankBars('#222226', 3.4), body.fillBox([5.35, 0.42, 6.3, 1.2], '#f1e6d0')],
   },
   {
@@ -118,7 +110,7 @@ export const figures: Figure[] = [
     proportions: { neck: 1.24, head: 0.92, tailLift: -22, tailLength: 0.85, plumpness: 0.94 },
     bill: { shape: 'conical', length: 0.66, depth: 0.44, color: '#d2a293' },
     eye: { iris: '#7a4a24' },
-    legs: createLegs('#c9a698', 0.35),
+    legs: createWaderLegs('#c9a698', 0.35),
     upperparts: '#b89c68',
     underparts: '#d6c4a0',
     regions: {
@@ -194,7 +186,7 @@ export const figures: Figure[] = [
     upperparts: '#6a5940',
     underparts: '#948a7a',
     regions: { belly: '#d2ccc0', head: '#776850', throat: softenEdge('#e6e1d4') },
-    wing: createPlainWing('#6a5940'),
+    wing: createPlainWaderWing('#6a5940'),
     marks: MOORHEN_MARKS,
   },
   { speciesId: 'fulica-atra', plumage: 'adult', ...COOT, marks: [createShield('#fbf8f4', 0.72)] },
@@ -206,7 +198,7 @@ export const figures: Figure[] = [
     eye: {},
     upperparts: '#5a5650',
     underparts: '#76736e',
-    wing: createPlainWing('#5a5650'),
+    wing: createPlainWaderWing('#5a5650'),
     regions: {
       breast: '#d8d6d0',
       foreneck: '#e9e7e1',
@@ -234,7 +226,7 @@ export const figures: Figure[] = [
     ...CRAKE,
     proportions: { head: 1.06, neck: 0.88, wingProjection: 0.05, wingLength: 0.96 },
     bill: { ...CRAKE.bill, length: 0.6, color: '#6f9450' },
-    legs: createLegs('#a89878', 0.35),
+    legs: createWaderLegs('#a89878', 0.35),
     wing: createRailWing('#9c6634'),
     marks: [
       ...createFlankBars('#222226', 3.8, 6),

@@ -1,8 +1,9 @@
 import { avocet } from '../bodyPlans/avocet';
 import { stilt } from '../bodyPlans/stilt';
 import type { Figure } from '../core/types';
-import { createLegs, createPlainWing, createWingStroke } from './shared/waderMarks';
-import { BLACK, body, plan, planFront, softenEdge, WHITE } from './shared/waterbirdMarks';
+import { body, plan, planFront } from './shared/marks';
+import { BLACK, softenEdge, WHITE } from './shared/paints';
+import { createPlainWaderWing, createWaderLegs, createWingStroke } from './shared/waders';
 
 export const figures: Figure[] = [
   {
@@ -10,7 +11,7 @@ export const figures: Figure[] = [
     plumage: 'adult',
     plan: avocet,
     bill: { shape: 'needle', length: 4, depth: 0.38, curve: -0.38, color: BLACK },
-    legs: createLegs('#8ba4b8', 0.2),
+    legs: createWaderLegs('#8ba4b8', 0.2),
     upperparts: WHITE,
     underparts: WHITE,
     regions: { cap: BLACK },
@@ -28,11 +29,11 @@ export const figures: Figure[] = [
     plan: stilt,
     bill: { shape: 'needle', length: 3.1, depth: 0.3, color: BLACK },
     eye: { iris: '#9c1f1a' },
-    legs: createLegs('#e4707a', 0.13),
+    legs: createWaderLegs('#e4707a', 0.13),
     upperparts: WHITE,
     underparts: WHITE,
     regions: { nape: softenEdge('#6c6e72', 0.6) },
-    wing: createPlainWing('#171d1f', undefined, BLACK),
+    wing: createPlainWaderWing('#171d1f', undefined, BLACK),
     tail: '#dcdee0',
     marks: [body.fillBox([2.25, -0.2, 4.8, 0.4], '#171d1f')],
   },

@@ -1,7 +1,7 @@
 import { goldcrest } from '../bodyPlans/goldcrest';
 import type { Color, Figure, Mark } from '../core/types';
-import { createHeadPatch, createHeadStripe } from '../passerineParts';
-import { createFringedWing, createWingBar } from '../songbirdParts';
+import { head } from './shared/marks';
+import { createFringedWing, createWingBar } from './shared/songbirds';
 
 const BASE = {
   plan: goldcrest,
@@ -17,14 +17,14 @@ const BASE = {
     tertials: { color: '#383730', edge: '#9ba25c', tip: '#f5f2de', tipLength: 0.1 },
   },
 } satisfies Partial<Figure>;
-const CROWN_BORDER = createHeadStripe(
+const CROWN_BORDER = head.drawStroke(
   '-0.86,-0.38 -0.42,-0.55 0.15,-0.57 0.8,-0.44',
   [0.04, 0.18, 0.2, 0.06],
   '#19181a',
 );
 const GOLDCREST_FACE: Mark[] = [
   { frame: 'head', ellipse: [-0.47, -0.05, 0.3, 0.23], color: '#e6e3d0', edge: 'soft' },
-  createHeadStripe('-0.98,0.16 -0.8,0.26 -0.66,0.44', 0.05, '#4a4436'),
+  head.drawStroke('-0.98,0.16 -0.8,0.26 -0.66,0.44', 0.05, '#4a4436'),
   CROWN_BORDER,
 ];
 const GOLDCREST = {
@@ -40,7 +40,7 @@ const GOLDCREST = {
 } satisfies Partial<Figure>;
 
 function createCrownPatch(color: Color): Mark {
-  return createHeadPatch('-0.78,-0.5! -0.36,-0.6 0.15,-0.62 0.76,-0.52! 0.5,-1.1! -0.5,-1.1!', color);
+  return head.fillPolygon('-0.78,-0.5! -0.36,-0.6 0.15,-0.62 0.76,-0.52! 0.5,-1.1! -0.5,-1.1!', color);
 }
 
 export const figures: Figure[] = [
@@ -50,7 +50,7 @@ export const figures: Figure[] = [
     marks: [
       ...GOLDCREST_FACE,
       createCrownPatch('#f8cf1e'),
-      createHeadStripe('-0.3,-0.8 0.15,-0.82 0.64,-0.66', 0.13, '#f28a1a'),
+      head.drawStroke('-0.3,-0.8 0.15,-0.82 0.64,-0.66', 0.13, '#f28a1a'),
     ],
   },
   { ...GOLDCREST, plumage: 'female', marks: [...GOLDCREST_FACE, createCrownPatch('#f5df36')] },
@@ -64,10 +64,10 @@ export const figures: Figure[] = [
     regions: { earCoverts: '#a3a69a', forehead: '#d9b87e' },
     marks: [
       { frame: 'head', ellipse: [0.7, 0.52, 0.52, 0.34, -30], color: '#cba62e', edge: 'diffuse' },
-      createHeadStripe('-1,-0.12 -0.45,-0.3 0.15,-0.31 0.72,-0.2', 0.3, '#fbfaf5'),
-      createHeadStripe('-1.1,0.04 -0.42,-0.06 0.4,-0.04', 0.2, '#1f1e20'),
-      createHeadStripe('-0.64,0.14 -0.4,0.19 -0.16,0.13', 0.11, '#fbfaf5'),
-      createHeadStripe('-0.98,0.16 -0.76,0.28 -0.6,0.46', 0.06, '#2a2826'),
+      head.drawStroke('-1,-0.12 -0.45,-0.3 0.15,-0.31 0.72,-0.2', 0.3, '#fbfaf5'),
+      head.drawStroke('-1.1,0.04 -0.42,-0.06 0.4,-0.04', 0.2, '#1f1e20'),
+      head.drawStroke('-0.64,0.14 -0.4,0.19 -0.16,0.13', 0.11, '#fbfaf5'),
+      head.drawStroke('-0.98,0.16 -0.76,0.28 -0.6,0.46', 0.06, '#2a2826'),
       CROWN_BORDER,
       createCrownPatch('#f47a16'),
     ],

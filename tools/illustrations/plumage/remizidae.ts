@@ -1,7 +1,7 @@
 import { smallTit } from '../bodyPlans/smallTit';
 import type { Figure } from '../core/types';
-import { createHeadPatch } from '../passerineParts';
-import { createFringedWing } from '../songbirdParts';
+import { head } from './shared/marks';
+import { createFringedWing } from './shared/songbirds';
 
 export const figures: Figure[] = [
   {
@@ -27,7 +27,7 @@ export const figures: Figure[] = [
         box: [2.2, 0.6, 3, 1],
         pattern: { kind: 'mottling', color: '#b56a3e', opacity: 0.55, density: 0.7 },
       },
-      createHeadPatch('-1.2,-0.46! -0.7,-0.46 -0.1,-0.32 0.46,-0.06 0.42,0.34 -0.2,0.28 -1.15,0.1!', '#18171b'),
+      head.fillPolygon('-1.2,-0.46! -0.7,-0.46 -0.1,-0.32 0.46,-0.06 0.42,0.34 -0.2,0.28 -1.15,0.1!', '#18171b'),
     ],
   },
 ];

@@ -1,27 +1,27 @@
 import { displayingRuff } from '../bodyPlans/displayingRuff';
 import { shank } from '../bodyPlans/shank';
-import type { Color, Figure, Mark } from '../core/types';
+import { sampleRange } from '../core/geometry';
+import type { Color, Figure, FigureBase, Mark } from '../core/types';
+import { createWaderBill } from './shared/bills';
+import { head } from './shared/marks';
 import {
-  createBill,
   createDrops,
-  createFringedWing,
-  createLegs,
   createMottling,
-  createPlainWing,
   createScales,
   createSpots,
   createStreaks,
-  type FigureBase,
-} from './shared/waderMarks';
-import { createSeries, head, softenEdge, WHITE } from './shared/waterbirdMarks';
+  softenEdge,
+  WHITE,
+} from './shared/paints';
+import { createFringedWaderWing, createPlainWaderWing, createWaderLegs } from './shared/waders';
 
 const RUFF: FigureBase = {
   plan: displayingRuff,
-  bill: createBill(1.6, 0.38, 0.06, '#e28a3c', 0.7),
-  legs: createLegs('#ec8a2c', 0.28),
+  bill: createWaderBill(1.6, 0.38, 0.06, '#e28a3c', 0.7),
+  legs: createWaderLegs('#ec8a2c', 0.28),
   upperparts: '#6d5238',
   underparts: WHITE,
-  wing: createFringedWing('#94846a', '#b88448', '#dcc8a0'),
+  wing: createFringedWaderWing('#94846a', '#b88448', '#dcc8a0'),
   tail: { color: '#5d564c', outer: '#b8b4aa' },
 };
 
@@ -34,7 +34,7 @@ function createRuffFeathers(
   colors: Color[],
 ): Mark[] {
   const count = Math.round((endAngle - startAngle) / 6);
-  return createSeries(count, (fraction) => startAngle + fraction * (endAngle - startAngle)).map((degrees, index) => {
+  return sampleRange(count, (fraction) => startAngle + fraction * (endAngle - startAngle)).map((degrees, index) => {
     const angle = (degrees * Math.PI) / 180;
     const length = radius * (1 + 0.2 * Math.sin(angle)) + (index % 3) * 6;
     const getPoint = (distance: number, droop: number) =>
@@ -75,7 +75,7 @@ export const figures: Figure[] = [
     ...RUFF,
     plan: shank,
     proportions: { plumpness: 1.1, head: 0.94, legLength: 0.9, neck: 0.95 },
-    bill: createBill(1.35, 0.35, 0.07),
+    bill: createWaderBill(1.35, 0.35, 0.07),
     upperparts: '#94805e',
     regions: {
       mantle: createDrops(undefined, '#2a231e', 1, 1.4),
@@ -85,7 +85,7 @@ export const figures: Figure[] = [
       chin: softenEdge('#eee8d8'),
       crown: createStreaks('#94805e', '#3d342a', 0.35),
     },
-    wing: createFringedWing('#94846a', '#b89c6c', '#e6d6b0'),
+    wing: createFringedWaderWing('#94846a', '#b89c6c', '#e6d6b0'),
   },
   {
     speciesId: 'calidris-pugnax',
@@ -93,8 +93,8 @@ export const figures: Figure[] = [
     ...RUFF,
     plan: shank,
     proportions: { plumpness: 1.08, head: 0.94, legLength: 0.92 },
-    bill: createBill(1.35, 0.35, 0.07),
-    legs: createLegs('#96905a'),
+    bill: createWaderBill(1.35, 0.35, 0.07),
+    legs: createWaderLegs('#96905a'),
     upperparts: '#a88a5c',
     regions: {
       mantle: createScales('#3a2f24', '#e2c690', 0.8),
@@ -104,6 +104,6 @@ export const figures: Figure[] = [
       head: '#d4b27c',
       crown: createStreaks('#a88450', '#3d342a', 0.35),
     },
-    wing: createPlainWing('#3d3126', '#ecd29c'),
+    wing: createPlainWaderWing('#3d3126', '#ecd29c'),
   },
 ];

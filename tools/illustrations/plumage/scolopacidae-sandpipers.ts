@@ -1,35 +1,40 @@
 import { calidridSandpiper } from '../bodyPlans/calidridSandpiper';
 import { shank } from '../bodyPlans/shank';
 import { stint } from '../bodyPlans/stint';
-import type { Color, Figure, Mark } from '../core/types';
+import type { Color, Figure, FigureBase, Mark } from '../core/types';
+import { createWaderBill } from './shared/bills';
+import { body, head, plan } from './shared/marks';
 import {
+  BLACK,
   createBars,
-  createBill,
   createChevrons,
   createDrops,
-  createEyeLine,
-  createFringedWing,
-  createLegs,
-  createMantleLines,
   createMottling,
-  createPlainWing,
   createScales,
   createSpots,
-  createStreakedRegions,
   createStreaks,
+  diffuseEdge,
+  softenEdge,
+  WHITE,
+} from './shared/paints';
+import {
+  createEyeLine,
+  createFringedWaderWing,
+  createMantleLines,
+  createPlainWaderWing,
+  createStreakedRegions,
+  createWaderLegs,
   createWingStroke,
-  type FigureBase,
-} from './shared/waderMarks';
-import { BLACK, body, diffuseEdge, head, plan, softenEdge, WHITE } from './shared/waterbirdMarks';
+} from './shared/waders';
 
-const BLACK_LEGS = createLegs('#28282a', 0.33);
+const BLACK_LEGS = createWaderLegs('#28282a', 0.33);
 const TAIL = { color: '#5d564c', outer: '#b8b4aa' };
-const RUFOUS_WING = createFringedWing('#9a8d7a', '#bd7038', '#dcc8a4');
-const BUFF_WING = createFringedWing('#a8946e', '#c2a068', '#ead9b0');
-const GREY_WING = createFringedWing('#9c9588', '#a89e8c', '#dcd6c8', '#3d362e');
+const RUFOUS_WING = createFringedWaderWing('#9a8d7a', '#bd7038', '#dcc8a4');
+const BUFF_WING = createFringedWaderWing('#a8946e', '#c2a068', '#ead9b0');
+const GREY_WING = createFringedWaderWing('#9c9588', '#a89e8c', '#dcd6c8', '#3d362e');
 const SANDPIPER: FigureBase = {
   plan: calidridSandpiper,
-  bill: createBill(1.75, 0.3, 0.1),
+  bill: createWaderBill(1.75, 0.3, 0.1),
   legs: BLACK_LEGS,
   upperparts: '#a56c3c',
   underparts: WHITE,
@@ -37,7 +42,7 @@ const SANDPIPER: FigureBase = {
   wing: RUFOUS_WING,
   tail: TAIL,
 };
-const STINT: FigureBase = { ...SANDPIPER, plan: stint, bill: createBill(0.85, 0.25, 0.02) };
+const STINT: FigureBase = { ...SANDPIPER, plan: stint, bill: createWaderBill(0.85, 0.25, 0.02) };
 
 /** Returns the unmarked grey plumage of the non-breeding season. */
 const createWinterPlumage = (color: Color, breastColor: Color) => ({
@@ -53,7 +58,7 @@ const createWinterPlumage = (color: Color, breastColor: Color) => ({
     lores: softenEdge(color),
   },
   wing: {
-    ...createPlainWing(color, '#d8d6ce'),
+    ...createPlainWaderWing(color, '#d8d6ce'),
     scapulars: { color, center: '#65625c', centerWidth: 0.1, edge: '#cfcdc6', edgeWidth: 1.1 },
   },
 });
@@ -63,29 +68,29 @@ const SPLIT_SUPERCILIUM = head.drawStroke('-0.8,-0.28 -0.35,-0.56 0.45,-0.52', 0
 const KNOT: FigureBase = {
   ...SANDPIPER,
   proportions: { plumpness: 1.06, legLength: 1.02, legThickness: 1.15, head: 1.02 },
-  bill: createBill(1.35, 0.35, 0.02),
-  legs: createLegs('#4c5040', 0.38),
+  bill: createWaderBill(1.35, 0.35, 0.02),
+  legs: createWaderLegs('#4c5040', 0.38),
 };
 const CURLEW_SANDPIPER: FigureBase = {
   ...SANDPIPER,
   proportions: { legLength: 1.25, neck: 1.18, head: 0.9, plumpness: 0.94, wingLength: 1.02 },
-  bill: createBill(2.2, 0.31, 0.18),
-  legs: createLegs('#28282a', 0.26),
+  bill: createWaderBill(2.2, 0.31, 0.18),
+  legs: createWaderLegs('#28282a', 0.26),
 };
 const SANDERLING: FigureBase = {
   ...STINT,
   proportions: { plumpness: 1.05, wingLength: 1.02, head: 0.95 },
-  bill: createBill(1.1, 0.3),
+  bill: createWaderBill(1.1, 0.3),
 };
 const TURNSTONE: FigureBase = {
   plan: stint,
   setting: 'rock',
   proportions: { plumpness: 1.06, legThickness: 1.3, head: 0.94 },
   bill: { shape: 'dagger', length: 0.8, depth: 0.32, curve: -0.03, color: BLACK },
-  legs: createLegs('#ee6a22', 0.36),
+  legs: createWaderLegs('#ee6a22', 0.36),
   upperparts: '#2a2522',
   underparts: WHITE,
-  wing: { ...createFringedWing('#b8622c', '#c4662a', '#c9824a'), scapulars: { color: '#c4662a' } },
+  wing: { ...createFringedWaderWing('#b8622c', '#c4662a', '#c9824a'), scapulars: { color: '#c4662a' } },
   tail: { color: BLACK, base: WHITE, tip: WHITE, tipLength: 0.08 },
 };
 const createTurnstoneBreast = (color: Color) =>
@@ -118,7 +123,7 @@ export const figures: Figure[] = [
       bib: WHITE,
       cheek: softenEdge('#b3a896', 0.7),
     },
-    wing: createFringedWing('#655846', '#6d5e4a', '#b3a284'),
+    wing: createFringedWaderWing('#655846', '#6d5e4a', '#b3a284'),
     marks: [createTurnstoneBreast('#2c2825')],
   },
   {
@@ -145,7 +150,7 @@ export const figures: Figure[] = [
     plumage: 'winter',
     ...KNOT,
     ...createWinterPlumage('#9d9e9a', '#d8d8d4'),
-    legs: createLegs('#858c62', 0.38),
+    legs: createWaderLegs('#858c62', 0.38),
     marks: [body.fillBox([2.8, 0.55, 5, 0.82], createChevrons(undefined, '#8b8c88', 0.65, 0.8))],
   },
   {
@@ -153,7 +158,7 @@ export const figures: Figure[] = [
     plumage: 'summer',
     ...KNOT,
     proportions: { plumpness: 1.04, head: 0.96, wingLength: 1.05, legLength: 1.06 },
-    bill: createBill(1.85, 0.38, 0.05),
+    bill: createWaderBill(1.85, 0.38, 0.05),
     upperparts: '#65605a',
     regions: {
       ...createStreakedRegions('#d8d6d0', '#33302c', '#8a867e'),
@@ -168,9 +173,9 @@ export const figures: Figure[] = [
     speciesId: 'calidris-acuminata',
     plumage: 'juvenile',
     ...SANDPIPER,
-    bill: createBill(1.15, 0.28, 0.06, '#6d6248', 0.25),
+    bill: createWaderBill(1.15, 0.28, 0.06, '#6d6248', 0.25),
     eye: { ring: WHITE },
-    legs: createLegs('#9a9a55', 0.3),
+    legs: createWaderLegs('#9a9a55', 0.3),
     proportions: { legLength: 1.1, neck: 1.08, head: 0.94 },
     regions: { ...createStreakedRegions('#e6d4b4', '#6b5238', '#b4552a', WHITE), breast: diffuseEdge('#e2ae6c') },
     marks: [createEyeLine('#7a5434'), ...createMantleLines('#f3eee2', 6)],
@@ -181,7 +186,7 @@ export const figures: Figure[] = [
     ...SANDPIPER,
     proportions: { legLength: 0.92, wingLength: 0.98 },
     bill: {
-      ...createBill(1.6, 0.34),
+      ...createWaderBill(1.6, 0.34),
       shape: {
         culmen: '0,-0.5 0.3,-0.28 0.75,-0.14 1,0.42',
         cuttingEdge: '0,0.03 0.72,0.06 1,0.42',
@@ -189,13 +194,13 @@ export const figures: Figure[] = [
         gape: 0.4,
       },
     },
-    legs: createLegs('#55553f', 0.35),
+    legs: createWaderLegs('#55553f', 0.35),
     upperparts: '#3d3229',
     regions: {
       ...createStreakedRegions('#d8d1c2', '#33291f', '#2e251d', WHITE),
       flanks: createChevrons(undefined, '#4a3d2e', 0.6, 0.5),
     },
-    wing: createFringedWing('#6d6252', '#54402c', '#dcd0b8', '#1f1a16'),
+    wing: createFringedWaderWing('#6d6252', '#54402c', '#dcd0b8', '#1f1a16'),
     marks: [SPLIT_SUPERCILIUM, createEyeLine('#3d3024'), ...createMantleLines('#f3eee2', 7)],
   },
   {
@@ -225,7 +230,7 @@ export const figures: Figure[] = [
       breast: diffuseEdge('#e8d2b0'),
       mantle: createScales('#6d6454', '#e6dcc6', 0.7),
     },
-    wing: createPlainWing('#7a715f', '#f0e8d4'),
+    wing: createPlainWaderWing('#7a715f', '#f0e8d4'),
   },
   {
     speciesId: 'calidris-himantopus',
@@ -234,8 +239,8 @@ export const figures: Figure[] = [
     plan: shank,
     setting: 'shallows',
     proportions: { neck: 0.9, head: 1.05 },
-    bill: createBill(2.1, 0.35, 0.08),
-    legs: createLegs('#9c9c55', 0.24),
+    bill: createWaderBill(2.1, 0.35, 0.08),
+    legs: createWaderLegs('#9c9c55', 0.24),
     upperparts: '#5d5448',
     regions: {
       ...createStreakedRegions('#e0dcd2', '#3d342a', '#7a5032', WHITE),
@@ -243,14 +248,14 @@ export const figures: Figure[] = [
       breast: undefined,
       earCoverts: '#b9622f',
     },
-    wing: createFringedWing('#8a8274', '#8f8068', '#e6e0d2'),
+    wing: createFringedWaderWing('#8a8274', '#8f8068', '#e6e0d2'),
   },
   {
     speciesId: 'calidris-ruficollis',
     plumage: 'summer',
     ...STINT,
     proportions: { legLength: 0.92, wingLength: 1.04 },
-    bill: createBill(0.76, 0.27),
+    bill: createWaderBill(0.76, 0.27),
     regions: {
       ...createStreakedRegions(WHITE, '#4a3a2c', '#b0683a'),
       neck: '#c66a3a',
@@ -264,9 +269,9 @@ export const figures: Figure[] = [
     plumage: 'summer',
     ...STINT,
     proportions: { legLength: 0.88, plumpness: 0.9, tailLength: 1.4, head: 0.94 },
-    bill: createBill(0.82, 0.23, 0.06),
+    bill: createWaderBill(0.82, 0.23, 0.06),
     eye: { ring: '#e6e2d6' },
-    legs: createLegs('#aaa04e', 0.33),
+    legs: createWaderLegs('#aaa04e', 0.33),
     upperparts: '#8a806c',
     regions: {
       mantle: createDrops(undefined, '#3d342a', 0.8, 0.5),
@@ -276,7 +281,7 @@ export const figures: Figure[] = [
       crown: createStreaks('#8a806c', '#4a4234', 0.35),
     },
     wing: {
-      ...createPlainWing('#8a806c', '#a59c88'),
+      ...createPlainWaderWing('#8a806c', '#a59c88'),
       scapulars: { color: '#948770', center: '#2e2823', centerWidth: 0.42, edge: '#b09868' },
     },
     tail: { color: '#6d6454', outer: WHITE, outerCount: 3 },
@@ -287,10 +292,10 @@ export const figures: Figure[] = [
     plumage: 'summer',
     ...STINT,
     proportions: { neck: 1.28, head: 0.88, legLength: 1.2, plumpness: 0.9, wingProjection: 0.05, wingLength: 0.96 },
-    bill: createBill(0.9, 0.25, 0.04, '#77704a', 0.2),
-    legs: createLegs('#bcaa4c', 0.26),
+    bill: createWaderBill(0.9, 0.25, 0.04, '#77704a', 0.2),
+    legs: createWaderLegs('#bcaa4c', 0.26),
     regions: createStreakedRegions('#dccfb4', '#54432f', '#a85a2a', WHITE),
-    wing: createFringedWing('#a8804e', '#c4742f', '#d9a05e'),
+    wing: createFringedWaderWing('#a8804e', '#c4742f', '#d9a05e'),
     marks: [SPLIT_SUPERCILIUM],
   },
   {
@@ -299,9 +304,9 @@ export const figures: Figure[] = [
     ...SANDPIPER,
     setting: 'grass',
     proportions: { neck: 1.3, head: 0.88, legLength: 1.2, plumpness: 0.92 },
-    bill: createBill(0.85, 0.26),
+    bill: createWaderBill(0.85, 0.26),
     eye: { ring: '#f0e0b8', size: 1.15 },
-    legs: createLegs('#e2b232', 0.26),
+    legs: createWaderLegs('#e2b232', 0.26),
     upperparts: '#c2a068',
     underparts: '#e6cc9c',
     regions: {
@@ -339,7 +344,7 @@ export const figures: Figure[] = [
       breast: undefined,
       chin: undefined,
     },
-    wing: createFringedWing('#a5a098', '#bd7038', '#eeeae0'),
+    wing: createFringedWaderWing('#a5a098', '#bd7038', '#eeeae0'),
     marks: [body.fillBox([1.7, 0.4, 2.6, 1.2], createSpots('#c4834e', '#3d2c20', 0.5))],
   },
   {
@@ -355,9 +360,9 @@ export const figures: Figure[] = [
     ...SANDPIPER,
     setting: 'rock',
     proportions: { plumpness: 1.14, legLength: 0.92, legThickness: 1.25, wingLength: 0.96, tailLength: 1.15 },
-    bill: createBill(1.45, 0.31, 0.09, '#e29a2c', 0.36),
+    bill: createWaderBill(1.45, 0.31, 0.09, '#e29a2c', 0.36),
     eye: { ring: '#d8d8d8', ringWidth: 0.2 },
-    legs: createLegs('#e6a42a', 0.42),
+    legs: createWaderLegs('#e6a42a', 0.42),
     upperparts: '#4c4a55',
     underparts: '#eeeeec',
     regions: {
@@ -368,7 +373,7 @@ export const figures: Figure[] = [
       head: '#5a5862',
       chin: softenEdge('#d2d2d4'),
     },
-    wing: { ...createPlainWing('#4a4852', '#b4b4ba'), scapulars: { color: '#3c3848', edge: '#77758a' } },
+    wing: { ...createPlainWaderWing('#4a4852', '#b4b4ba'), scapulars: { color: '#3c3848', edge: '#77758a' } },
     tail: '#33323a',
   },
   {
@@ -376,13 +381,13 @@ export const figures: Figure[] = [
     plumage: 'juvenile',
     ...SANDPIPER,
     proportions: { wingLength: 1.13, wingProjection: 0.29, plumpness: 0.88, legLength: 0.92, head: 0.95 },
-    bill: createBill(1.08, 0.24, 0.03),
+    bill: createWaderBill(1.08, 0.24, 0.03),
     upperparts: '#a8946e',
     regions: {
       ...createStreakedRegions('#d4be96', '#7d6a4c', '#a08a62', '#e9dcc0'),
       mantle: createScales('#5d5040', '#ead9b0', 0.7),
     },
-    wing: createPlainWing('#6b5d48', '#f3ead2'),
+    wing: createPlainWaderWing('#6b5d48', '#f3ead2'),
   },
   {
     speciesId: 'calidris-melanotos',
@@ -390,18 +395,18 @@ export const figures: Figure[] = [
     ...SANDPIPER,
     setting: 'grass',
     proportions: { neck: 1.24, head: 0.9, legLength: 1.12 },
-    bill: createBill(1.3, 0.31, 0.08, '#a08a48', 0.38),
-    legs: createLegs('#c2ae48', 0.29),
+    bill: createWaderBill(1.3, 0.31, 0.08, '#a08a48', 0.38),
+    legs: createWaderLegs('#c2ae48', 0.29),
     upperparts: '#8a6a44',
     regions: { ...createStreakedRegions('#c9b590', '#4a3b2b', '#8a5c34'), breast: undefined },
-    wing: createFringedWing('#94805e', '#a8763e', '#dcc8a0'),
+    wing: createFringedWaderWing('#94805e', '#a8763e', '#dcc8a0'),
     marks: [createBreastBand('#c2ac84', '#3d3024', 3), ...createMantleLines('#f0e8d4', 6)],
   },
   {
     speciesId: 'calidris-pusilla',
     plumage: 'juvenile',
     ...STINT,
-    bill: createBill(0.8, 0.31),
+    bill: createWaderBill(0.8, 0.31),
     proportions: { wingProjection: 0.1 },
     upperparts: '#8f8878',
     regions: {
@@ -414,7 +419,7 @@ export const figures: Figure[] = [
     speciesId: 'calidris-mauri',
     plumage: 'summer',
     ...STINT,
-    bill: createBill(1.35, 0.27, 0.1),
+    bill: createWaderBill(1.35, 0.27, 0.1),
     proportions: { legLength: 1.1, wingProjection: 0.1, wingLength: 0.97 },
     upperparts: '#94846e',
     regions: {
@@ -452,7 +457,7 @@ export const figures: Figure[] = [
       breast: undefined,
       throat: softenEdge(WHITE),
     },
-    wing: createFringedWing('#b8834a', '#c9783a', '#e2bc84'),
+    wing: createFringedWaderWing('#b8834a', '#c9783a', '#e2bc84'),
     marks: [
       body.fillEllipse([2.1, 0.6, 0.4, 0.24], { ...createSpots('#dca872', '#65452a', 0.45), edge: 'soft' }),
       ...createMantleLines('#f0dfae', 7),
@@ -463,18 +468,18 @@ export const figures: Figure[] = [
     plumage: 'summer',
     ...STINT,
     proportions: { legLength: 0.9, neck: 0.92, wingProjection: 0.06, wingLength: 0.95 },
-    bill: createBill(0.92, 0.23, 0.11),
-    legs: createLegs('#b8ac4a', 0.34),
+    bill: createWaderBill(0.92, 0.23, 0.11),
+    legs: createWaderLegs('#b8ac4a', 0.34),
     upperparts: '#6d5438',
     regions: createStreakedRegions('#c2b090', '#3d3024', '#6d5034', '#e2d8c2'),
-    wing: createFringedWing('#7d6a4e', '#8f6436', '#c2a878'),
+    wing: createFringedWaderWing('#7d6a4e', '#8f6436', '#c2a878'),
   },
   {
     speciesId: 'calidris-fuscicollis',
     plumage: 'summer',
     ...SANDPIPER,
     proportions: { wingLength: 1.12, wingProjection: 0.28, plumpness: 0.92, legLength: 0.95 },
-    bill: { ...createBill(1.15, 0.27, 0.06), lowerColor: '#a86a3c', tip: '#211e1d', tipLength: 0.72 },
+    bill: { ...createWaderBill(1.15, 0.27, 0.06), lowerColor: '#a86a3c', tip: '#211e1d', tipLength: 0.72 },
     upperparts: '#94866e',
     regions: {
       ...createStreakedRegions('#e4e1d8', '#54493c', '#9a7a52', WHITE),

@@ -1,27 +1,32 @@
 import { shank } from '../bodyPlans/shank';
 import { smallShank } from '../bodyPlans/smallShank';
 import { swimmingPhalarope } from '../bodyPlans/swimmingPhalarope';
-import type { Bill, Color, Figure, Mark } from '../core/types';
+import type { Bill, Color, Figure, FigureBase, Mark } from '../core/types';
+import { createWaderBill } from './shared/bills';
+import { body, head, plan, planFront } from './shared/marks';
 import {
+  BLACK,
   createBars,
-  createBill,
   createChevrons,
   createDrops,
+  createSpots,
+  createStreaks,
+  diffuseEdge,
+  softenEdge,
+  WHITE,
+} from './shared/paints';
+import {
   createEyeLine,
-  createFringedWing,
-  createLegs,
+  createFringedWaderWing,
   createMantleLines,
   createNotchedWing,
-  createPlainWing,
-  createSpots,
+  createPlainWaderWing,
   createStreakedRegions,
-  createStreaks,
-  type FigureBase,
-} from './shared/waderMarks';
-import { BLACK, body, diffuseEdge, head, plan, planFront, softenEdge, WHITE } from './shared/waterbirdMarks';
+  createWaderLegs,
+} from './shared/waders';
 
 const createShankBill = (length: number, baseColor?: Color, curve = 0, depth = 0.34): Bill => ({
-  ...createBill(length, depth, curve, baseColor),
+  ...createWaderBill(length, depth, curve, baseColor),
   shape: 'needle',
 });
 const BARRED_TAIL = { color: WHITE, bars: '#4a443c' };
@@ -29,7 +34,7 @@ const SHANK: FigureBase = {
   plan: shank,
   bill: createShankBill(2.3, '#e2452a', 0, 0.42),
   eye: { ring: WHITE, ringWidth: 0.24 },
-  legs: createLegs('#ee5524', 0.24),
+  legs: createWaderLegs('#ee5524', 0.24),
   upperparts: '#8a7a62',
   underparts: WHITE,
   wing: createNotchedWing('#6d5e4a', '#b3a386', 0.3, '#85765e'),
@@ -38,8 +43,8 @@ const SHANK: FigureBase = {
 const GREENSHANK: FigureBase = {
   ...SHANK,
   setting: 'shallows',
-  bill: createBill(2.8, 0.44, -0.09, '#8d9a98'),
-  legs: createLegs('#8fa383', 0.22),
+  bill: createWaderBill(2.8, 0.44, -0.09, '#8d9a98'),
+  legs: createWaderLegs('#8fa383', 0.22),
   proportions: { legLength: 1.1, neck: 1.06 },
   upperparts: '#8f8e88',
   regions: {
@@ -48,7 +53,7 @@ const GREENSHANK: FigureBase = {
     breast: createDrops(WHITE, '#3d3c38', 0.5, 0.7),
   },
   wing: {
-    ...createFringedWing('#8a8880', '#9a9890', '#e6e4dc'),
+    ...createFringedWaderWing('#8a8880', '#9a9890', '#e6e4dc'),
     coverts: { color: '#807e76', edge: '#d8d6ce' },
     scapulars: { color: '#918f87', center: '#3a3834', centerWidth: 0.4, edge: '#e6e4dc' },
   },
@@ -72,7 +77,7 @@ const GREEN_SANDPIPER: FigureBase = {
   plan: smallShank,
   bill: createShankBill(1.8, '#565c48', 0, 0.3),
   eye: { ring: WHITE, ringWidth: 0.36 },
-  legs: createLegs('#7f8c72'),
+  legs: createWaderLegs('#7f8c72'),
   upperparts: '#423f34',
   underparts: WHITE,
   regions: {
@@ -83,7 +88,7 @@ const GREEN_SANDPIPER: FigureBase = {
     crown: createStreaks('#555144', '#2e2c25', 0.35),
     lores: '#33302a',
   },
-  wing: createPlainWing('#423f34', undefined, '#24231f'),
+  wing: createPlainWaderWing('#423f34', undefined, '#24231f'),
   tail: { color: WHITE, bars: BLACK, barCount: 4, barWidth: 0.5 },
 };
 const createWingSpots = (size: number, density: number): Mark => ({
@@ -100,9 +105,9 @@ const COMMON_SANDPIPER: FigureBase = {
   plan: smallShank,
   setting: 'rock',
   proportions: { legLength: 0.82, neck: 0.86, wingLength: 0.95, tailLength: 1.5, tailLift: 5 },
-  bill: createBill(1.2, 0.29, 0, '#77694e'),
+  bill: createWaderBill(1.2, 0.29, 0, '#77694e'),
   eye: { ring: WHITE },
-  legs: createLegs('#a0a07c', 0.34),
+  legs: createWaderLegs('#a0a07c', 0.34),
   upperparts: '#867658',
   underparts: WHITE,
   regions: {
@@ -131,7 +136,7 @@ const PHALAROPE: FigureBase = {
   bill: createShankBill(1.2, undefined, 0, 0.21),
   upperparts: '#4a4f58',
   underparts: WHITE,
-  wing: { ...createPlainWing('#474a52'), scapulars: { color: '#383a40', edge: '#8f7a58' } },
+  wing: { ...createPlainWaderWing('#474a52'), scapulars: { color: '#383a40', edge: '#8f7a58' } },
   tail: '#55585e',
 };
 const RED_PHALAROPE_BILL: Bill = {
@@ -151,11 +156,11 @@ export const figures: Figure[] = [
     ...COMMON_SANDPIPER,
     setting: 'shore',
     proportions: { legLength: 0.84, neck: 0.9 },
-    bill: { ...createBill(2.5, 0.35, -0.19, '#d9902e', 0.2), shape: 'needle' },
-    legs: createLegs('#f0a426', 0.33),
+    bill: { ...createWaderBill(2.5, 0.35, -0.19, '#d9902e', 0.2), shape: 'needle' },
+    legs: createWaderLegs('#f0a426', 0.33),
     upperparts: '#9a958a',
     regions: createStreakedRegions('#dcd9d0', '#8a857a', '#9a958a'),
-    wing: createPlainWing('#9a958a', '#aea99e'),
+    wing: createPlainWaderWing('#9a958a', '#aea99e'),
     tail: '#9a958a',
     marks: createMantleLines('#26231f', 14).slice(1),
   },
@@ -176,8 +181,8 @@ export const figures: Figure[] = [
     plumage: 'summer',
     ...COMMON_SANDPIPER,
     proportions: { ...COMMON_SANDPIPER.proportions, tailLength: 1.1 },
-    bill: createBill(1.15, 0.3, 0, '#e89a5c', 0.78),
-    legs: createLegs('#d8b488', 0.34),
+    bill: createWaderBill(1.15, 0.3, 0, '#e89a5c', 0.78),
+    legs: createWaderLegs('#d8b488', 0.34),
     regions: {
       ...COMMON_SANDPIPER.regions,
       underparts: createSpots(undefined, '#26231f', 1.25, 0.8),
@@ -192,7 +197,7 @@ export const figures: Figure[] = [
     bill: createShankBill(1.8, undefined, 0, 0.23),
     upperparts: '#9a9ea4',
     regions: { neck: WHITE, head: WHITE, foreneck: '#e8bc90', throat: WHITE, crown: '#b4bac2' },
-    wing: createPlainWing('#8b8882'),
+    wing: createPlainWaderWing('#8b8882'),
     marks: [
       plan.drawStroke('296,214 302,280 316,344 380,376', [14, 30, 38, 6], softenEdge('#8a3a22')),
       head.drawStroke('-1.05,0 -0.3,-0.1 0.45,0.2 0.62,1.7', [0.1, 0.36, 0.56, 0.5, 0.04], BLACK),
@@ -208,7 +213,7 @@ export const figures: Figure[] = [
     upperparts: '#3a2e24',
     underparts: '#b4502e',
     regions: { neck: '#b4502e', head: '#26221f', mantle: createStreaks(undefined, '#e0c088', 0.9) },
-    wing: createFringedWing('#77746e', '#dcb470', '#ead6a8'),
+    wing: createFringedWaderWing('#77746e', '#dcb470', '#ead6a8'),
     marks: [head.fillPolygon('-0.66,-0.14 -0.2,-0.38 0.8,-0.1 0.5,0.4 -0.3,0.4', WHITE)],
   },
   {
@@ -219,7 +224,7 @@ export const figures: Figure[] = [
     bill: { ...RED_PHALAROPE_BILL, tipLength: 0.85 },
     upperparts: '#b0b6bc',
     regions: { neck: WHITE, head: WHITE },
-    wing: createPlainWing('#aab0b7', '#d2d6da'),
+    wing: createPlainWaderWing('#aab0b7', '#d2d6da'),
     marks: [PHALAROPE_MASK, head.drawStroke('0,-0.9 0.8,-0.6 1.1,0.4', 0.4, '#45474c')],
   },
   {
@@ -245,7 +250,7 @@ export const figures: Figure[] = [
     ...PHALAROPE,
     upperparts: '#38342f',
     regions: { neck: '#e9e2da', head: WHITE, hindneck: '#5d5852' },
-    wing: createPlainWing('#33302c', '#c9a874'),
+    wing: createPlainWaderWing('#33302c', '#c9a874'),
     marks: [
       PHALAROPE_MASK,
       head.drawStroke('-0.5,-0.85 0.4,-0.72 1,0 1.1,1.3', [0.2, 0.7, 0.5, 0.4], '#2e2b28'),
@@ -264,8 +269,8 @@ export const figures: Figure[] = [
     ...GREEN_SANDPIPER,
     proportions: { plumpness: 0.86, neck: 1.1, wingLength: 1.08, wingProjection: 0.24 },
     eye: { ring: WHITE, ringWidth: 0.6 },
-    legs: createLegs('#929a62', 0.25),
-    wing: createPlainWing('#504a3c', undefined, '#24231f'),
+    legs: createWaderLegs('#929a62', 0.25),
+    wing: createPlainWaderWing('#504a3c', undefined, '#24231f'),
     tail: { color: '#423f34', outer: BARRED_TAIL, outerCount: 3 },
     regions: { ...GREEN_SANDPIPER.regions, breast: createStreaks('#c2beb0', '#555144') },
     marks: [createWingSpots(0.52, 0.35)],
@@ -276,9 +281,9 @@ export const figures: Figure[] = [
     ...GREEN_SANDPIPER,
     setting: 'rock',
     proportions: { legLength: 0.84, wingLength: 1.04 },
-    bill: createBill(1.65, 0.35, 0, '#a99a5c', 0.3),
+    bill: createWaderBill(1.65, 0.35, 0, '#a99a5c', 0.3),
     eye: {},
-    legs: createLegs('#e2be3a', 0.33),
+    legs: createWaderLegs('#e2be3a', 0.33),
     upperparts: '#868a8e',
     regions: {
       ...createStreakedRegions('#dedfde', '#6d7175', '#868a8e', WHITE),
@@ -286,7 +291,7 @@ export const figures: Figure[] = [
       breast: createBars('#e9e9e6', '#6d7175', 0.55),
       flanks: createBars(undefined, '#6d7175', 0.65),
     },
-    wing: createPlainWing('#868a8e'),
+    wing: createPlainWaderWing('#868a8e'),
     tail: '#868a8e',
     marks: [createEyeLine('#44474a')],
   },
@@ -296,7 +301,7 @@ export const figures: Figure[] = [
     ...GREENSHANK,
     proportions: { legLength: 1.26, legThickness: 0.72, neck: 1.12, plumpness: 0.84, head: 0.92, wingLength: 0.96 },
     bill: createShankBill(2.5, undefined, 0, 0.24),
-    legs: createLegs('#aaac62', 0.17),
+    legs: createWaderLegs('#aaac62', 0.17),
     upperparts: '#a69c8a',
     regions: {
       ...createStreakedRegions('#f1eee6', '#857c6c', '#b3aa98', WHITE),
@@ -304,7 +309,7 @@ export const figures: Figure[] = [
       breast: createSpots(WHITE, '#55504a', 0.45, 0.6),
     },
     wing: {
-      ...createPlainWing('#a0978a', '#d2cabc'),
+      ...createPlainWaderWing('#a0978a', '#d2cabc'),
       scapulars: { color: '#b0a48e', mirror: '#2e2a26', center: '#2e2a26', centerWidth: 0.3 },
     },
   },
@@ -314,7 +319,7 @@ export const figures: Figure[] = [
     ...SHANK,
     proportions: { legLength: 0.94, neck: 0.92, head: 1.08, wingLength: 0.97 },
     bill: createShankBill(1.55, '#85804e', 0, 0.3),
-    legs: createLegs('#bcb254', 0.25),
+    legs: createWaderLegs('#bcb254', 0.25),
     upperparts: '#6b5d48',
     regions: {
       ...createStreakedRegions('#d8d1c0', '#6b5d48', '#5d503c'),
@@ -348,7 +353,7 @@ export const figures: Figure[] = [
       chin: softenEdge(WHITE),
       lores: '#655e54',
     },
-    wing: createPlainWing('#8b8376', '#aea79a'),
+    wing: createPlainWaderWing('#8b8376', '#aea79a'),
   },
   {
     speciesId: 'tringa-flavipes',
@@ -356,7 +361,7 @@ export const figures: Figure[] = [
     ...GREENSHANK,
     proportions: { legLength: 1.14, legThickness: 0.85, plumpness: 0.87, wingLength: 1.07, wingProjection: 0.24 },
     bill: createShankBill(1.85, undefined, 0, 0.28),
-    legs: createLegs('#f2c018', 0.2),
+    legs: createWaderLegs('#f2c018', 0.2),
     upperparts: '#7d786e',
     regions: createStreakedRegions('#cfccc4', '#6d685e', '#7d786e'),
     wing: createNotchedWing('#68635a', '#eeece4', 0.3),
@@ -366,7 +371,7 @@ export const figures: Figure[] = [
     plumage: 'summer',
     ...SPOTTED_REDSHANK,
     eye: { ring: WHITE, ringWidth: 0.36 },
-    legs: createLegs('#5e2826', 0.22),
+    legs: createWaderLegs('#5e2826', 0.22),
     upperparts: '#222226',
     underparts: '#252529',
     regions: { mantle: createSpots(undefined, WHITE, 0.45, 0.7), vent: createBars(undefined, '#d8d8d4', 0.7, 0.6) },
@@ -376,7 +381,7 @@ export const figures: Figure[] = [
     speciesId: 'tringa-erythropus',
     plumage: 'winter',
     ...SPOTTED_REDSHANK,
-    legs: createLegs('#e8442a', 0.22),
+    legs: createWaderLegs('#e8442a', 0.22),
     upperparts: '#a5a6a4',
     regions: {
       breast: '#e2e2df',
@@ -394,9 +399,9 @@ export const figures: Figure[] = [
     speciesId: 'tringa-melanoleuca',
     plumage: 'summer',
     ...GREENSHANK,
-    bill: createBill(2.7, 0.4, -0.05, '#84887c', 0.3),
+    bill: createWaderBill(2.7, 0.4, -0.05, '#84887c', 0.3),
     proportions: { legLength: 1.18, neck: 1.1 },
-    legs: createLegs('#f2b418', 0.21),
+    legs: createWaderLegs('#f2b418', 0.21),
     upperparts: '#5d5a54',
     regions: {
       ...createStreakedRegions('#e0ded8', '#3a3834', '#6d6a64'),

@@ -4,25 +4,29 @@ import { shank } from '../bodyPlans/shank';
 import { smallShank } from '../bodyPlans/smallShank';
 import { snipe } from '../bodyPlans/snipe';
 import { woodcock } from '../bodyPlans/woodcock';
-import type { Color, Figure, Mark } from '../core/types';
+import type { Color, Figure, FigureBase, Mark } from '../core/types';
+import { createWaderBill } from './shared/bills';
+import { head } from './shared/marks';
 import {
+  BLACK,
   createBars,
-  createBill,
   createChevrons,
   createDrops,
-  createEyeLine,
-  createFringedWing,
-  createLegs,
-  createMantleLines,
   createMottling,
-  createNotchedWing,
-  createPlainWing,
   createSpots,
-  createStreakedRegions,
   createStreaks,
-  type FigureBase,
-} from './shared/waderMarks';
-import { BLACK, head, softenEdge, WHITE } from './shared/waterbirdMarks';
+  softenEdge,
+  WHITE,
+} from './shared/paints';
+import {
+  createEyeLine,
+  createFringedWaderWing,
+  createMantleLines,
+  createNotchedWing,
+  createPlainWaderWing,
+  createStreakedRegions,
+  createWaderLegs,
+} from './shared/waders';
 
 const CURLEW: FigureBase = {
   plan: curlew,
@@ -64,27 +68,27 @@ const createCrownStripes = (color: Color, paleColor: Color) => ({
 });
 const GODWIT: FigureBase = {
   plan: godwit,
-  bill: createBill(4.8, 0.5, -0.01, '#ea9a4a', 0.6),
-  legs: createLegs('#2e2f32', 0.21),
+  bill: createWaderBill(4.8, 0.5, -0.01, '#ea9a4a', 0.6),
+  legs: createWaderLegs('#2e2f32', 0.21),
   upperparts: '#958670',
   underparts: WHITE,
-  wing: { ...createFringedWing('#958a78', '#c98444', '#b8aa92'), coverts: { color: '#958a78', edge: '#b8aa92' } },
+  wing: { ...createFringedWaderWing('#958a78', '#c98444', '#b8aa92'), coverts: { color: '#958a78', edge: '#b8aa92' } },
   tail: { color: BLACK, base: WHITE, baseLength: 0.45 },
 };
 const BAR_TAILED_GODWIT: FigureBase = {
   ...GODWIT,
   proportions: { legLength: 0.76, neck: 0.8, head: 1.08, plumpness: 1.05, wingLength: 1.03 },
-  bill: createBill(3.8, 0.46, -0.09, '#d69a90', 0.4),
-  legs: createLegs('#2e2f32', 0.29),
-  wing: createFringedWing('#a0947f', '#bd7740', '#d8c8aa'),
+  bill: createWaderBill(3.8, 0.46, -0.09, '#d69a90', 0.4),
+  legs: createWaderLegs('#2e2f32', 0.29),
+  wing: createFringedWaderWing('#a0947f', '#bd7740', '#d8c8aa'),
   tail: { color: WHITE, bars: '#4a3b2b' },
 };
 const DOWITCHER: FigureBase = {
   plan: smallShank,
   setting: 'shallows',
   proportions: { plumpness: 1.12, wingLength: 0.96, wingProjection: 0.08 },
-  bill: createBill(3.2, 0.42, 0.02, '#6d6c48', 0.35),
-  legs: createLegs('#9a9a55', 0.3),
+  bill: createWaderBill(3.2, 0.42, 0.02, '#6d6c48', 0.35),
+  legs: createWaderLegs('#9a9a55', 0.3),
   upperparts: '#7a5432',
   underparts: '#bd6c3c',
   wing: {
@@ -105,8 +109,8 @@ const SNIPE_REGIONS = {
 };
 const SNIPE: FigureBase = {
   plan: snipe,
-  bill: createBill(3.9, 0.4, 0, '#96775a', 0.55),
-  legs: createLegs('#9a9c6a', 0.36),
+  bill: createWaderBill(3.9, 0.4, 0, '#96775a', 0.55),
+  legs: createWaderLegs('#9a9c6a', 0.36),
   upperparts: '#6d5234',
   underparts: WHITE,
   regions: SNIPE_REGIONS,
@@ -142,7 +146,7 @@ export const figures: Figure[] = [
       tip: BLACK,
     },
     eye: { ring: '#f0e9d8', size: 1.35 },
-    legs: createLegs('#dcc044'),
+    legs: createWaderLegs('#dcc044'),
     regions: { ...CURLEW.regions, breast: createChevrons('#dcc8a0', '#54432f', 0.6), crown: '#54432f' },
     tail: { color: '#c9a874', bars: '#4a3b2b' },
   },
@@ -200,7 +204,7 @@ export const figures: Figure[] = [
     ...BAR_TAILED_GODWIT,
     upperparts: '#ab9d84',
     regions: createStreakedRegions('#d6cab2', '#7d6e58', '#ab9d84'),
-    wing: createFringedWing('#b8aa90', '#b8aa90', '#e6dcc6', '#65563f'),
+    wing: createFringedWaderWing('#b8aa90', '#b8aa90', '#e6dcc6', '#65563f'),
   },
   {
     speciesId: 'limosa-limosa',
@@ -236,15 +240,15 @@ export const figures: Figure[] = [
       supercilium: '#eeeae0',
       lores: '#6d665c',
     },
-    wing: createPlainWing('#958d80', '#b6afa3'),
+    wing: createPlainWaderWing('#958d80', '#b6afa3'),
   },
   {
     speciesId: 'limosa-haemastica',
     plumage: 'summer',
     ...GODWIT,
     proportions: { legLength: 0.85, neck: 0.88, wingLength: 1.06, head: 1.04 },
-    bill: createBill(3.8, 0.46, -0.06, '#dd8f60', 0.5),
-    legs: createLegs('#2e2f32', 0.25),
+    bill: createWaderBill(3.8, 0.46, -0.06, '#dd8f60', 0.5),
+    legs: createWaderLegs('#2e2f32', 0.25),
     upperparts: '#4a4238',
     underparts: '#8f4226',
     regions: {
@@ -286,7 +290,7 @@ export const figures: Figure[] = [
     plumage: 'adult',
     ...SNIPE,
     proportions: { head: 1.12, neck: 0.86, legLength: 0.88, tailShape: 'pointed', tailLength: 0.9 },
-    bill: createBill(1.85, 0.42, 0, '#b89c6c', 0.55),
+    bill: createWaderBill(1.85, 0.42, 0, '#b89c6c', 0.55),
     tail: { color: '#3d3024', edge: '#a9824e' },
     regions: {
       ...SNIPE_REGIONS,
@@ -309,9 +313,9 @@ export const figures: Figure[] = [
     speciesId: 'scolopax-rusticola',
     plumage: 'adult',
     plan: woodcock,
-    bill: { ...createBill(3, 0.4, 0, '#b8937c', 0.65), color: '#4a382c' },
+    bill: { ...createWaderBill(3, 0.4, 0, '#b8937c', 0.65), color: '#4a382c' },
     eye: { ring: '#e6d4b0', ringWidth: 0.18 },
-    legs: createLegs('#b49c8c', 0.44),
+    legs: createWaderLegs('#b49c8c', 0.44),
     upperparts: '#8f5a30',
     underparts: '#cfb488',
     regions: {

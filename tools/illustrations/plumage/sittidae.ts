@@ -1,7 +1,8 @@
 import { nuthatch } from '../bodyPlans/nuthatch';
 import type { Figure, Mark } from '../core/types';
-import { createHeadPatch, createHeadStripe } from '../passerineParts';
-import { createFringedWing } from '../songbirdParts';
+import { head } from './shared/marks';
+import { softenEdge } from './shared/paints';
+import { createFringedWing } from './shared/songbirds';
 
 const TRUNK: Mark = {
   frame: 'plan',
@@ -32,8 +33,8 @@ export const figures: Figure[] = [
     tail: { color: '#7088a0', outer: { color: '#22252b', mirror: '#f7f7f3' }, outerCount: 2 },
     marks: [
       TRUNK,
-      createHeadPatch('-1.2,0.08! 0.2,0 1,-0.02 1.1,0.6 0,1.1 -1.2,1!', '#faf8f2', 'soft'),
-      createHeadStripe('-1.15,0 -0.36,-0.13 0.4,-0.1 1,-0.1 1.5,-0.26', [0.16, 0.22, 0.22, 0.24, 0.08], '#16181d'),
+      head.fillPolygon('-1.2,0.08! 0.2,0 1,-0.02 1.1,0.6 0,1.1 -1.2,1!', softenEdge('#faf8f2')),
+      head.drawStroke('-1.15,0 -0.36,-0.13 0.4,-0.1 1,-0.1 1.5,-0.26', [0.16, 0.22, 0.22, 0.24, 0.08], '#16181d'),
     ],
   },
 ];

@@ -1,6 +1,7 @@
 import { heavySkuaInFlight, skuaInFlight } from '../bodyPlans/skuaInFlight';
 import type { Feathers, Figure, Mark, PointList, WingPlumage } from '../core/types';
-import { BLACK, body, createPattern, head, softenEdge, WHITE } from './shared/waterbirdMarks';
+import { body, head } from './shared/marks';
+import { BLACK, createPattern, softenEdge, WHITE } from './shared/paints';
 
 const BROWN = '#54473d';
 const DARK_BROWN = '#2c2521';

@@ -1,7 +1,8 @@
 import { starling } from '../bodyPlans/starling';
 import type { Bill, Figure } from '../core/types';
-import { createHeadPatch } from '../passerineParts';
-import { createBodyStreaks, createFringedWing } from '../songbirdParts';
+import { head } from './shared/marks';
+import { sharpenEdge } from './shared/paints';
+import { createBodyStreaks, createFringedWing } from './shared/songbirds';
 
 const STARLING_BILL: Bill = { shape: 'dagger', length: 1.02, depth: 0.31, color: '#f0cd32' };
 const STARLING: Figure = {
@@ -119,7 +120,7 @@ export const figures: Figure[] = [
       primaries: { color: '#1f1d20', base: '#f8f6ef', baseLength: 0.45 },
     },
     tail: { color: '#1f1d20', tip: '#f8f6ef', tipLength: 0.14 },
-    marks: [createHeadPatch('-1,0.06! -0.5,-0.1 -0.3,-0.24 0.16,-0.1! -0.3,0.16', '#f2c526', 'sharp')],
+    marks: [head.fillPolygon('-1,0.06! -0.5,-0.1 -0.3,-0.24 0.16,-0.1! -0.3,0.16', sharpenEdge('#f2c526'))],
   },
   {
     ...GLOSSY_BASE,

@@ -1,7 +1,8 @@
 import { gannet } from '../bodyPlans/gannet';
 import { gannetInFlight } from '../bodyPlans/glidingSeabirds';
 import type { BillOutline, Figure } from '../core/types';
-import { bill, BLACK, body, createPattern, diffuseEdge, head, sharpenEdge, WHITE } from './shared/waterbirdMarks';
+import { bill, body, head } from './shared/marks';
+import { BLACK, createPattern, diffuseEdge, sharpenEdge, WHITE } from './shared/paints';
 
 const SULID_BILL: BillOutline = {
   culmen: '0,-0.5 0.45,-0.36 0.82,-0.14 1,0.14',

@@ -1,8 +1,10 @@
 import { sylviaWarbler } from '../bodyPlans/sylviaWarbler';
 import { whitethroat } from '../bodyPlans/whitethroat';
 import type { Bill, Color, Figure, Mark } from '../core/types';
-import { createHeadPatch, createHeadStripe } from '../passerineParts';
-import { createFringedWing, createSupercilium, createWarblerBill, createWingBar } from '../songbirdParts';
+import { createWarblerBill } from './shared/bills';
+import { head } from './shared/marks';
+import { softenEdge } from './shared/paints';
+import { createFringedWing, createSupercilium, createWingBar } from './shared/songbirds';
 
 const WHITE = '#fbfaf5';
 const BLACK = '#19191d';
@@ -17,10 +19,10 @@ const BILL: Bill = {
 };
 const FINE_BILL = createWarblerBill(0.46, 0.19, '#dcbc8c', 0.35);
 const RED_EYE = { iris: '#a85a28', ring: '#d8392a', ringWidth: 0.38 };
-const WHITE_THROAT = createHeadPatch('-1.3,0.14! -0.7,0.2 -0.1,0.4 0.34,0.74 0.1,1.2 -0.5,1.5 -1.3,1.4!', WHITE);
+const WHITE_THROAT = head.fillPolygon('-1.3,0.14! -0.7,0.2 -0.1,0.4 0.34,0.74 0.1,1.2 -0.5,1.5 -1.3,1.4!', WHITE);
 const GRAY_HEAD = '-1.3,0.12! -0.7,0.18 -0.1,0.4 0.5,0.62 1.1,0.5 1.5,0! 1.2,-1.3! -1.3,-1.3!';
 const BLACKCAP_CROWN = '-1.2,-0.1! -0.85,-0.14 -0.4,-0.22 0.2,-0.22 0.76,-0.24 0.98,-0.5! 0.6,-1.2! -1.2,-1.2!';
-const LOWER_EYE_CRESCENT = createHeadStripe('-0.52,-0.04 -0.36,0.05 -0.2,-0.04', 0.055, '#eceae4');
+const LOWER_EYE_CRESCENT = head.drawStroke('-0.52,-0.04 -0.36,0.05 -0.2,-0.04', 0.055, '#eceae4');
 
 const BLACKCAP: Figure = {
   speciesId: 'sylvia-atricapilla',
@@ -38,7 +40,7 @@ const BLACKCAP: Figure = {
   },
   wing: createFringedWing('#625d50', '#8b8572', '#847f6e'),
   tail: { color: '#625e55', edge: '#847f6e' },
-  marks: [createHeadPatch(BLACKCAP_CROWN, BLACK), LOWER_EYE_CRESCENT],
+  marks: [head.fillPolygon(BLACKCAP_CROWN, BLACK), LOWER_EYE_CRESCENT],
 };
 const WHITETHROAT: Figure = {
   speciesId: 'curruca-communis',
@@ -52,7 +54,7 @@ const WHITETHROAT: Figure = {
   regions: { breast: '#e6cec2', flanks: '#dcc3a2' },
   wing: { ...createFringedWing('#553e2d', '#b9753e', '#977a58', 5), primaries: { color: '#51443a', edge: '#ab8a62' } },
   tail: { color: '#5f5142', edge: '#8d7a60', outer: WHITE },
-  marks: [createHeadPatch(GRAY_HEAD, '#8f959d', 'soft'), WHITE_THROAT],
+  marks: [head.fillPolygon(GRAY_HEAD, softenEdge('#8f959d')), WHITE_THROAT],
 };
 const BARRED_WARBLER: Figure = {
   speciesId: 'curruca-nisoria',
@@ -98,8 +100,8 @@ const SUBALPINE_BASE = {
 function createSubalpineFace(headColor: Color, throatColor: Color, stripeWidth: number): Mark[] {
   return [
     { frame: 'body', polygon: '0,0.6! 1.2,0.55 2.6,0.52 2.9,1.2! 0,1.2!', color: throatColor, edge: 'soft' },
-    createHeadPatch(GRAY_HEAD, headColor),
-    createHeadStripe('-1,0.16 -0.5,0.33 0.16,0.68', stripeWidth, WHITE),
+    head.fillPolygon(GRAY_HEAD, headColor),
+    head.drawStroke('-1,0.16 -0.5,0.33 0.16,0.68', stripeWidth, WHITE),
   ];
 }
 
@@ -117,7 +119,7 @@ export const figures: Figure[] = [
       throat: { color: '#dedbd1', edge: 'soft' },
     },
     wing: createFringedWing('#685e4b', '#94876c', '#8d8168'),
-    marks: [createHeadPatch(BLACKCAP_CROWN, '#a5582b'), LOWER_EYE_CRESCENT],
+    marks: [head.fillPolygon(BLACKCAP_CROWN, '#a5582b'), LOWER_EYE_CRESCENT],
   },
   {
     speciesId: 'sylvia-borin',
@@ -168,9 +170,9 @@ export const figures: Figure[] = [
     wing: createFringedWing('#665d51', '#908574', '#877d6e'),
     tail: { color: '#5b5750', edge: '#807a70', outer: WHITE },
     marks: [
-      createHeadPatch(GRAY_HEAD, '#8a9099', 'soft'),
+      head.fillPolygon(GRAY_HEAD, softenEdge('#8a9099')),
       WHITE_THROAT,
-      createHeadPatch('-1.1,-0.04! -0.4,-0.2 0.25,-0.12 0.52,0.2 0.2,0.46 -0.5,0.24 -1.05,0.13!', '#4c5058'),
+      head.fillPolygon('-1.1,-0.04! -0.4,-0.2 0.25,-0.12 0.52,0.2 0.2,0.46 -0.5,0.24 -1.05,0.13!', '#4c5058'),
       LOWER_EYE_CRESCENT,
     ],
   },
@@ -181,7 +183,7 @@ export const figures: Figure[] = [
     upperparts: '#9c8360',
     regions: { breast: '#e6d6ba', flanks: '#dcc39c' },
     eye: { iris: '#77522a', ring: '#efe6d0' },
-    marks: [createHeadPatch(GRAY_HEAD, '#9a866a', 'soft'), WHITE_THROAT],
+    marks: [head.fillPolygon(GRAY_HEAD, softenEdge('#9a866a')), WHITE_THROAT],
   },
   {
     speciesId: 'curruca-nana',
@@ -216,7 +218,7 @@ export const figures: Figure[] = [
     wing: createFringedWing('#3d3734', '#6f6256', '#57555a'),
     tail: { color: '#38383e', edge: '#5f5f66' },
     marks: [
-      createHeadPatch(GRAY_HEAD, '#5f6571'),
+      head.fillPolygon(GRAY_HEAD, '#5f6571'),
       {
         frame: 'head',
         polygon: '-0.9,0.34 -0.3,0.56 -0.2,1 -0.7,1',
@@ -237,7 +239,7 @@ export const figures: Figure[] = [
     regions: { flanks: '#a6aab0', breast: '#cfd1d3' },
     wing: createFringedWing('#3b3c42', '#90939a', '#767b83', 2.6),
     tail: { color: '#25262b', edge: '#4b4d54', outer: WHITE },
-    marks: [WHITE_THROAT, createHeadPatch(GRAY_HEAD, BLACK)],
+    marks: [WHITE_THROAT, head.fillPolygon(GRAY_HEAD, BLACK)],
   },
   {
     ...SUBALPINE_BASE,

@@ -1,17 +1,9 @@
 import { ibis } from '../bodyPlans/ibis';
+import { sampleRange } from '../core/geometry';
 import type { Bill, BillOutline, Figure } from '../core/types';
-import { createHood } from './shared/duckMarks';
-import {
-  BLACK,
-  WHITE,
-  body,
-  createSeries,
-  diffuseEdge,
-  head,
-  headBehind,
-  planFront,
-  softenEdge,
-} from './shared/waterbirdMarks';
+import { createHood } from './shared/ducks';
+import { body, head, headBehind, planFront } from './shared/marks';
+import { BLACK, diffuseEdge, softenEdge, WHITE } from './shared/paints';
 
 const createCurvedBill = (length: number, depth: number, color: string): Bill => ({
   shape: 'wader',
@@ -27,7 +19,7 @@ const SPOON_BILL: BillOutline = {
   gape: 0.5,
   nostril: [0.12, -0.18],
 };
-const NAPE_HACKLES = createSeries(7, (t) =>
+const NAPE_HACKLES = sampleRange(7, (t) =>
   headBehind.drawStroke(
     `0.5,${-0.5 + 0.7 * t} 1.4,${-0.75 + 1.3 * t} ${2.4 - 0.5 * t},${-0.5 + 2.6 * t}`,
     [0.24, 0.24, 0.02],
@@ -91,7 +83,7 @@ export const figures: Figure[] = [
     wing: { all: WHITE, scapulars: WHITE },
     tail: WHITE,
     marks: [
-      ...createSeries(5, (t) =>
+      ...sampleRange(5, (t) =>
         headBehind.drawStroke(
           `0.3,-0.5 ${1.3 - 0.3 * t},${0.1 + 0.2 * t} ${2.3 - 0.9 * t},${1 + 0.7 * t}`,
           [0.34, 0.3, 0.02],
@@ -117,7 +109,7 @@ export const figures: Figure[] = [
     tail: WHITE,
     marks: [
       createHood('#1d1d20', 1.8),
-      ...createSeries(7, (t) =>
+      ...sampleRange(7, (t) =>
         planFront.drawStroke(
           `${630 - 30 * t},${322 + 40 * t} ${716 - 60 * t},${366 + 26 * t} ${770 - 90 * t},${440 + 12 * t}`,
           20,

@@ -1,6 +1,8 @@
 import { wren } from '../bodyPlans/wren';
 import type { Figure } from '../core/types';
-import { createStreaks, createSupercilium, createWarblerBill } from '../songbirdParts';
+import { createWarblerBill } from './shared/bills';
+import { createBoldStreaks } from './shared/paints';
+import { createSupercilium } from './shared/songbirds';
 
 export const figures: Figure[] = [
   {
@@ -16,7 +18,7 @@ export const figures: Figure[] = [
       flanks: '#b48655',
       vent: '#ad7d4e',
       throat: { color: '#dcc7a4', edge: 'soft' },
-      earCoverts: createStreaks('#b08f66', '#6f4a2b', 0.4),
+      earCoverts: createBoldStreaks('#b08f66', '#6f4a2b', 0.4),
       eyeStripe: '#664226',
     },
     wing: {

@@ -1,20 +1,15 @@
 import { thrush } from '../bodyPlans/thrush';
 import type { Color, Figure, Mark } from '../core/types';
+import { createThinBill } from './shared/bills';
+import { body, head } from './shared/marks';
+import { createFaintStreaks, SOFT_BLACK, softenEdge, WARM_WHITE } from './shared/paints';
 import {
-  BLACK,
   createBarredWing,
-  createBodyPatch,
   createBreastStreaks,
   createBroadSupercilium,
-  createHeadPatch,
-  createHeadSpot,
-  createHeadStripe,
   createMantleStreaks,
   createPlainWing,
-  createStreakedPaint,
-  createThinBill,
-  WHITE,
-} from '../passerineParts';
+} from './shared/songbirds';
 
 const yellowBasedBill = createThinBill(0.76, 0.27, '#3a3028', '#dcb04e');
 const yellowBill = createThinBill(0.8, 0.28, '#e6b33a');
@@ -48,7 +43,7 @@ const maleBlackbird: Figure = {
   upperparts: '#1c1c20',
   underparts: '#202024',
   wing: { all: '#1f1f23' },
-  tail: BLACK,
+  tail: SOFT_BLACK,
 };
 
 export const figures: Figure[] = [
@@ -62,7 +57,7 @@ export const figures: Figure[] = [
     underparts: '#5f4f40',
     regions: {
       breast: { color: '#7d5b3b', pattern: { kind: 'drops', color: '#403124', opacity: 0.6 } },
-      throat: { ...createStreakedPaint('#b09c7e', '#483828', 0.6, 1.3), edge: 'soft' },
+      throat: { ...createFaintStreaks('#b09c7e', '#483828', 0.6, 1.3), edge: 'soft' },
     },
     wing: createPlainWing('#41352a', '#5f4d3a', '#4e3f31'),
     tail: '#382e26',
@@ -82,7 +77,7 @@ export const figures: Figure[] = [
       flanks: '#e4cf9f',
       breast: '#ecd39a',
       throat: '#f4ead0',
-      earCoverts: createStreakedPaint('#b79c6c', '#66502f', 0.45),
+      earCoverts: createFaintStreaks('#b79c6c', '#66502f', 0.45),
       submoustachial: '#f1e2bc',
       moustachial: '#57432b',
       malar: '#45362a',
@@ -102,7 +97,7 @@ export const figures: Figure[] = [
     plan: thrush,
     proportions: { head: 0.92, neck: 1.14, plumpness: 1.1, tailLength: 1.12, wingProjection: 0.29 },
     bill: createThinBill(0.78, 0.29, '#3a342e', '#b9a678'),
-    eye: { ring: WHITE },
+    eye: { ring: WARM_WHITE },
     legs: { color: '#c9a668' },
     upperparts: '#918875',
     underparts: '#f5f1e4',
@@ -110,17 +105,22 @@ export const figures: Figure[] = [
       rump: '#a89c7c',
       flanks: '#eee4c6',
       face: '#d9d2c0',
-      earCoverts: createStreakedPaint('#cfc7b2', '#756c5a', 0.4),
+      earCoverts: createFaintStreaks('#cfc7b2', '#756c5a', 0.4),
       malar: { pattern: { kind: 'spots', color: '#2c2722', size: 0.5, density: 2 } },
     },
     wing: {
       ...createBarredWing('#625a4c', '#cfc8b4', '#efebde', '#918875'),
       tertials: { color: '#6d6454', edge: '#dcd6c4', edgeWidth: 2.6 },
     },
-    tail: { color: '#766d5c', edge: '#a39a86', outer: { color: '#8d8472', tip: WHITE, tipLength: 0.2 }, outerCount: 2 },
+    tail: {
+      color: '#766d5c',
+      edge: '#a39a86',
+      outer: { color: '#8d8472', tip: WARM_WHITE, tipLength: 0.2 },
+      outerCount: 2,
+    },
     marks: [
-      createHeadStripe('0.36,-0.05 0.52,0.25 0.3,0.55', 0.14, '#4a4238'),
-      createHeadStripe('-0.36,0.1 -0.32,0.3 -0.2,0.5', 0.11, '#5a5144'),
+      head.drawStroke('0.36,-0.05 0.52,0.25 0.3,0.55', 0.14, '#4a4238'),
+      head.drawStroke('-0.36,0.1 -0.32,0.3 -0.2,0.5', 0.11, '#5a5144'),
       { frame: 'body', box: [1.2, 0.56, 2.1, 1], pattern: { kind: 'drops', color: '#26221e', size: 0.75 } },
       {
         frame: 'body',
@@ -140,7 +140,7 @@ export const figures: Figure[] = [
     underparts: '#f5f1e6',
     regions: {
       breast: '#eee3c8',
-      earCoverts: createStreakedPaint('#524330', '#7d6a4c'),
+      earCoverts: createFaintStreaks('#524330', '#7d6a4c'),
       lores: '#3c3125',
       submoustachial: '#f3e8cc',
       malar: '#3c3125',
@@ -148,7 +148,7 @@ export const figures: Figure[] = [
     wing: createPlainWing('#544532', '#8d7753', '#6b5a41'),
     tail: '#584935',
     marks: [
-      createBodyPatch('2.5,0.55! 2.7,0.72 3.5,0.81 4.35,0.72 4.3,0.55!', '#c24e20', 'soft'),
+      body.fillPolygon('2.5,0.55! 2.7,0.72 3.5,0.81 4.35,0.72 4.3,0.55!', softenEdge('#c24e20')),
       ...createBreastStreaks('#493b2c', 7),
       { frame: 'body', box: [2.9, 0.8, 4.6, 0.93], pattern: { kind: 'streaks', color: '#66563f', weight: 1.3 } },
       createBroadSupercilium('#f5ead0', 0.23),
@@ -162,23 +162,23 @@ export const figures: Figure[] = [
     bill: { ...yellowBill, length: 0.74, tip: '#3a3028', tipLength: 0.22 },
     legs: { color: '#40342d' },
     upperparts: '#8f98a3',
-    underparts: WHITE,
+    underparts: WARM_WHITE,
     regions: {
       mantle: '#70432a',
       rump: '#a3abb4',
       breast: '#e5ae5c',
       foreneck: '#ecc682',
       throat: { color: '#f1dcae', edge: 'soft' },
-      crown: createStreakedPaint('#8f98a3', '#4a4f57', 0.4, 0.8),
+      crown: createFaintStreaks('#8f98a3', '#4a4f57', 0.4, 0.8),
       supercilium: '#ecebe4',
-      lores: BLACK,
+      lores: SOFT_BLACK,
       malar: '#2a2420',
     },
     wing: { ...createPlainWing('#4d3a2d', '#8f7358', '#77492d'), primaries: { color: '#35343a', edge: '#94979c' } },
     tail: '#222125',
     marks: [
       ...createSpotting('#26201c', 'chevrons', 1.1, 0.9),
-      createHeadSpot([0.35, 0.78, 0.24, 0.14, -30], '#2f2a28', 'soft'),
+      head.fillEllipse([0.35, 0.78, 0.24, 0.14, -30], softenEdge('#2f2a28')),
     ],
   },
   {
@@ -194,7 +194,7 @@ export const figures: Figure[] = [
     regions: { underparts: { pattern: { kind: 'scales', color: '#a5a39e', weight: 0.6, size: 1.1, opacity: 0.45 } } },
     wing: createPlainWing('#302e31', '#aeb0b0', '#2a282b'),
     tail: '#201f22',
-    marks: [createBodyPatch('1.75,1.1! 1.8,0.76 1.75,0.48! 2.25,0.64 2.5,0.85 2.52,1.1!', WHITE)],
+    marks: [body.fillPolygon('1.75,1.1! 1.8,0.76 1.75,0.48! 2.25,0.64 2.5,0.85 2.52,1.1!', WARM_WHITE)],
   },
   {
     speciesId: 'turdus-atrogularis',
@@ -204,12 +204,12 @@ export const figures: Figure[] = [
     legs: { color: '#6e5a4a' },
     upperparts: '#8b8a82',
     underparts: '#efede6',
-    regions: { flanks: createStreakedPaint('#dddbd3', '#b3b1a9', 1) },
+    regions: { flanks: createFaintStreaks('#dddbd3', '#b3b1a9', 1) },
     wing: createPlainWing('#5b5953', '#a8a69c', '#84837b'),
     tail: '#43413e',
     marks: [
-      createBodyPatch('0,1.1! 0,0.5 0.6,0.55 1.4,0.48 2.2,0.48 2.6,0.7 2.72,1.1!', '#1f1e21'),
-      createHeadPatch('-1.2,-0.15! -0.4,-0.34 0.1,-0.2! -0.2,0.4 -1.2,0.4!', '#1f1e21', 'soft'),
+      body.fillPolygon('0,1.1! 0,0.5 0.6,0.55 1.4,0.48 2.2,0.48 2.6,0.7 2.72,1.1!', '#1f1e21'),
+      head.fillPolygon('-1.2,-0.15! -0.4,-0.34 0.1,-0.2! -0.2,0.4 -1.2,0.4!', softenEdge('#1f1e21')),
     ],
   },
   {
@@ -248,22 +248,22 @@ export const figures: Figure[] = [
     bill: yellowBasedBill,
     legs: { color: '#84674e' },
     upperparts: '#54473b',
-    underparts: WHITE,
+    underparts: WARM_WHITE,
     regions: {
       rump: '#87502e',
-      breastBand: { color: '#2e2826', pattern: { kind: 'scales', color: WHITE, size: 0.8, weight: 0.7 } },
+      breastBand: { color: '#2e2826', pattern: { kind: 'scales', color: WARM_WHITE, size: 0.8, weight: 0.7 } },
       throat: '#f5ecd6',
       earCoverts: '#2a2522',
       crown: '#38302a',
-      lores: BLACK,
-      malar: { pattern: { kind: 'spots', color: BLACK, size: 0.5 } },
+      lores: SOFT_BLACK,
+      malar: { pattern: { kind: 'spots', color: SOFT_BLACK, size: 0.5 } },
     },
     wing: { ...createPlainWing('#9c5429', '#cc8a4e', '#a95c2c'), primaries: { color: '#40342b', edge: '#a97444' } },
     tail: '#3a312b',
     marks: [
       ...createMantleStreaks('#26211e', 9),
       { frame: 'body', box: [2.7, 0.5, 5, 0.9], pattern: { kind: 'drops', color: '#2a2523', size: 1.2, density: 1.5 } },
-      createBroadSupercilium(WHITE, 0.27),
+      createBroadSupercilium(WARM_WHITE, 0.27),
     ],
   },
   {
@@ -274,18 +274,18 @@ export const figures: Figure[] = [
     bill: yellowBasedBill,
     legs: { color: '#cfa45a' },
     upperparts: '#85724c',
-    underparts: WHITE,
+    underparts: WARM_WHITE,
     regions: {
       flanks: '#e09c50',
       breast: '#dd984c',
       hood: { color: '#7c828c', edge: 'soft' },
-      chin: WHITE,
-      supercilium: WHITE,
-      lores: BLACK,
+      chin: WARM_WHITE,
+      supercilium: WARM_WHITE,
+      lores: SOFT_BLACK,
     },
     wing: createPlainWing('#66573c', '#9c885c', '#85724c'),
     tail: '#62553e',
-    marks: [createHeadStripe('-0.9,0.17 -0.5,0.15 -0.14,0.12', 0.13, WHITE)],
+    marks: [head.drawStroke('-0.9,0.17 -0.5,0.15 -0.14,0.12', 0.13, WARM_WHITE)],
   },
   {
     speciesId: 'turdus-migratorius',
@@ -296,13 +296,13 @@ export const figures: Figure[] = [
     legs: { color: '#5f4a3c' },
     upperparts: '#67676a',
     underparts: '#c65a25',
-    regions: { vent: WHITE, head: '#222124', bib: createStreakedPaint(WHITE, BLACK, 0.6, 1.8) },
+    regions: { vent: WARM_WHITE, head: '#222124', bib: createFaintStreaks(WARM_WHITE, SOFT_BLACK, 0.6, 1.8) },
     wing: createPlainWing('#48484b', '#8b8b8c', '#67676a'),
-    tail: { color: '#2b2a2d', outer: { color: '#2b2a2d', tip: WHITE, tipLength: 0.1 } },
+    tail: { color: '#2b2a2d', outer: { color: '#2b2a2d', tip: WARM_WHITE, tipLength: 0.1 } },
     marks: [
-      createHeadStripe('-0.58,-0.3 -0.36,-0.39 -0.12,-0.28', 0.1, WHITE),
-      createHeadStripe('-0.54,0.02 -0.36,0.09 -0.14,0', 0.09, WHITE),
-      createHeadStripe('-0.92,-0.16 -0.68,-0.27', 0.08, WHITE),
+      head.drawStroke('-0.58,-0.3 -0.36,-0.39 -0.12,-0.28', 0.1, WARM_WHITE),
+      head.drawStroke('-0.54,0.02 -0.36,0.09 -0.14,0', 0.09, WARM_WHITE),
+      head.drawStroke('-0.92,-0.16 -0.68,-0.27', 0.08, WARM_WHITE),
     ],
   },
   {
@@ -315,10 +315,13 @@ export const figures: Figure[] = [
     legs: { color: '#d9ac4a' },
     upperparts: '#39414f',
     underparts: '#4a5362',
-    regions: { vent: { pattern: { kind: 'scales', color: WHITE, weight: 2 } }, face: '#22262f' },
+    regions: { vent: { pattern: { kind: 'scales', color: WARM_WHITE, weight: 2 } }, face: '#22262f' },
     wing: createPlainWing('#2a2f39', '#525c6d', '#39414f'),
-    tail: { color: '#2a2f39', outer: { color: '#2a2f39', tip: WHITE, tipLength: 0.1 }, outerCount: 2 },
-    marks: [createBodyPatch('3.4,1.1! 3.8,0.9 4.8,0.88 5,1.1!', WHITE, 'soft'), createBroadSupercilium(WHITE, 0.24)],
+    tail: { color: '#2a2f39', outer: { color: '#2a2f39', tip: WARM_WHITE, tipLength: 0.1 }, outerCount: 2 },
+    marks: [
+      body.fillPolygon('3.4,1.1! 3.8,0.9 4.8,0.88 5,1.1!', softenEdge(WARM_WHITE)),
+      createBroadSupercilium(WARM_WHITE, 0.24),
+    ],
   },
   {
     speciesId: 'zoothera-aurea',
@@ -326,7 +329,7 @@ export const figures: Figure[] = [
     plan: thrush,
     proportions: { head: 0.96, plumpness: 1.08, legLength: 0.86, tailLength: 0.92 },
     bill: createThinBill(0.96, 0.3, '#40362c', '#c7ac7c'),
-    eye: { ring: WHITE, size: 1.1 },
+    eye: { ring: WARM_WHITE, size: 1.1 },
     legs: { color: '#d6b08a' },
     upperparts: '#b0914e',
     underparts: '#f6f0de',
@@ -338,16 +341,16 @@ export const figures: Figure[] = [
     },
     wing: {
       ...createBarredWing('#3d3324', '#b99850', '#e6cc88'),
-      primaryCoverts: { color: '#cfae62', tip: BLACK, tipLength: 0.35 },
+      primaryCoverts: { color: '#cfae62', tip: SOFT_BLACK, tipLength: 0.35 },
     },
-    tail: { color: '#8a7242', outer: { color: '#3d3324', tip: WHITE }, outerCount: 2 },
+    tail: { color: '#8a7242', outer: { color: '#3d3324', tip: WARM_WHITE }, outerCount: 2 },
     marks: [
       {
         frame: 'body',
         box: [1.2, 0, 5.8, 0.98],
         pattern: { kind: 'scales', color: '#211c16', size: 1.25, weight: 1.7 },
       },
-      createHeadSpot([0.42, 0.25, 0.1, 0.2], '#2a231a'),
+      head.fillEllipse([0.42, 0.25, 0.1, 0.2], '#2a231a'),
     ],
   },
   {
@@ -361,12 +364,12 @@ export const figures: Figure[] = [
       breast: '#ecdcb0',
       foreneck: '#ecd6a0',
       throat: '#eed9a6',
-      earCoverts: createStreakedPaint('#998a5e', '#cdb67e'),
+      earCoverts: createFaintStreaks('#998a5e', '#cdb67e'),
       malar: '#4a422e',
     },
     wing: createPlainWing('#5d563c', '#8d835a', '#777050'),
     tail: '#696244',
-    marks: [createBreastSpots('#4f4732', 0.85), createHeadStripe('-1,-0.12 -0.75,-0.24 -0.45,-0.28', 0.13, '#ecd092')],
+    marks: [createBreastSpots('#4f4732', 0.85), head.drawStroke('-1,-0.12 -0.75,-0.24 -0.45,-0.28', 0.13, '#ecd092')],
   },
   {
     ...catharusBase,
@@ -389,13 +392,13 @@ export const figures: Figure[] = [
     speciesId: 'catharus-guttatus',
     plumage: 'adult',
     proportions: { ...catharusBase.proportions, tailLift: 14, wingLength: 0.94 },
-    eye: { ring: WHITE },
+    eye: { ring: WARM_WHITE },
     upperparts: '#81715a',
     regions: {
       uppertailCoverts: { color: '#a65c30', edge: 'soft' },
       flanks: '#c8c0b0',
       breast: '#f0e8d2',
-      earCoverts: createStreakedPaint('#81715a', '#b0a186'),
+      earCoverts: createFaintStreaks('#81715a', '#b0a186'),
       malar: '#2e2720',
     },
     wing: { ...createPlainWing('#65533e', '#937a56', '#81715a'), primaries: { color: '#6b4a30', edge: '#b87442' } },

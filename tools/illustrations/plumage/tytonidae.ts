@@ -1,6 +1,6 @@
 import { earedOwl } from '../bodyPlans/earedOwl';
 import type { Figure } from '../core/types';
-import { createOwlBill } from '../raptorParts';
+import { createOwlBill } from './shared/bills';
 
 const HEART_SHAPED_DISC =
   '0,-0.42! 0.2,-0.62 0.54,-0.6 0.78,-0.22 0.68,0.3 0.34,0.68 0,0.88! -0.34,0.68 -0.68,0.3 -0.78,-0.22 -0.54,-0.6 -0.2,-0.62';

@@ -1,6 +1,8 @@
 import { smallFinch } from '../bodyPlans/smallFinch';
 import type { Color, Figure, Mark } from '../core/types';
-import { BLACK, createBodyPatch, createConicalBill, WHITE } from '../passerineParts';
+import { createConicalBill } from './shared/bills';
+import { body } from './shared/marks';
+import { SOFT_BLACK, softenEdge, WARM_WHITE } from './shared/paints';
 
 const createTailPlume = (stroke: string, width: number[], color: Color): Mark => ({
   frame: 'plan',
@@ -18,15 +20,15 @@ export const figures: Figure[] = [
     proportions: { tailLength: 0.8, tailShape: 'square' },
     bill: createConicalBill(0.42, 0.44, '#e0342a'),
     legs: { color: '#3a3638' },
-    upperparts: BLACK,
-    underparts: WHITE,
-    regions: { rump: '#e4e2dc', hood: WHITE, cap: BLACK, chin: BLACK },
-    wing: { all: '#202024', lesserCoverts: WHITE, medianCoverts: WHITE },
-    tail: { color: BLACK, outer: WHITE },
+    upperparts: SOFT_BLACK,
+    underparts: WARM_WHITE,
+    regions: { rump: '#e4e2dc', hood: WARM_WHITE, cap: SOFT_BLACK, chin: SOFT_BLACK },
+    wing: { all: '#202024', lesserCoverts: WARM_WHITE, medianCoverts: WARM_WHITE },
+    tail: { color: SOFT_BLACK, outer: WARM_WHITE },
     marks: [
-      createBodyPatch('1.9,0.3! 2.4,0.3! 2.4,0.6 2.25,0.76! 2,0.55', BLACK),
+      body.fillPolygon('1.9,0.3! 2.4,0.3! 2.4,0.6 2.25,0.76! 2,0.55', SOFT_BLACK),
       createTailPlume('650,480 850,590 1100,650 1380,640', [20, 22, 18, 12, 2], '#26262b'),
-      createTailPlume('650,486 840,620 1080,720 1340,760', [20, 24, 20, 12, 2], BLACK),
+      createTailPlume('650,486 840,620 1080,720 1340,760', [20, 24, 20, 12, 2], SOFT_BLACK),
       createTailPlume('650,490 820,630 1020,760 1230,850', [20, 20, 16, 10, 2], '#2c2c31'),
     ],
   },
@@ -35,18 +37,18 @@ export const figures: Figure[] = [
     plumage: 'male',
     plan: smallFinch,
     proportions: { tailLength: 0.8, tailShape: 'square' },
-    bill: createConicalBill(0.46, 0.46, BLACK),
+    bill: createConicalBill(0.46, 0.46, SOFT_BLACK),
     legs: { color: '#433a38' },
-    upperparts: BLACK,
+    upperparts: SOFT_BLACK,
     underparts: '#eed9a2',
-    regions: { breast: '#9c4420', undertailCoverts: BLACK, hindneck: '#cf7a2c' },
+    regions: { breast: '#9c4420', undertailCoverts: SOFT_BLACK, hindneck: '#cf7a2c' },
     wing: { all: '#222125' },
-    tail: BLACK,
+    tail: SOFT_BLACK,
     marks: [
-      createBodyPatch('1.1,-0.1! 1.1,0.7! 2.1,0.7! 2.1,-0.1!', '#cf7a2c', 'soft'),
-      createBodyPatch('-1,-1! 1.1,-1! 1.15,0.45 1.6,0.7 2,1.1! -1,2!', BLACK),
+      body.fillPolygon('1.1,-0.1! 1.1,0.7! 2.1,0.7! 2.1,-0.1!', softenEdge('#cf7a2c')),
+      body.fillPolygon('-1,-1! 1.1,-1! 1.15,0.45 1.6,0.7 2,1.1! -1,2!', SOFT_BLACK),
       createTailPlume('630,480 820,570 1030,660 1230,810', [30, 90, 112, 108, 90, 10], '#2a2a30'),
-      createTailPlume('640,486 800,590 980,720 1150,880', [30, 96, 112, 104, 84, 10], BLACK),
+      createTailPlume('640,486 800,590 980,720 1150,880', [30, 96, 112, 104, 84, 10], SOFT_BLACK),
     ],
   },
 ];

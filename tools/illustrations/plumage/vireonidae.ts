@@ -1,7 +1,7 @@
 import { leafWarbler } from '../bodyPlans/leafWarbler';
 import type { Figure } from '../core/types';
-import { createHeadStripe } from '../passerineParts';
-import { createFringedWing, createSupercilium } from '../songbirdParts';
+import { head } from './shared/marks';
+import { createFringedWing, createSupercilium } from './shared/songbirds';
 
 export const figures: Figure[] = [
   {
@@ -18,7 +18,7 @@ export const figures: Figure[] = [
     wing: createFringedWing('#595e3c', '#939e56', '#808c48'),
     tail: { color: '#60663e', edge: '#939e56' },
     marks: [
-      createHeadStripe('-0.98,-0.24 -0.5,-0.48 0.15,-0.51 0.75,-0.32', 0.11, '#24262a'),
+      head.drawStroke('-0.98,-0.24 -0.5,-0.48 0.15,-0.51 0.75,-0.32', 0.11, '#24262a'),
       createSupercilium('#fbfbf6', 0.7, 0.21),
     ],
   },

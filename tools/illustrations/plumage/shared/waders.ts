@@ -1,44 +1,18 @@
-import type { Bill, Color, Feathers, Figure, Mark, PaintStyle, PatternKind, WingPlumage } from '../../core/types';
-import { createPattern, head, softenEdge } from './waterbirdMarks';
-
-/** A figure without its key, shared by related species. */
-export type FigureBase = Omit<Figure, 'speciesId' | 'plumage'>;
+import type { Color, Feathers, Figure, Mark, WingPlumage } from '../../core/types';
+import { head } from './marks';
+import { createStreaks, softenEdge } from './paints';
 
 export const DARK_PRIMARIES = '#332e2a';
 
-const bindPattern =
-  (kind: PatternKind) =>
-  (groundColor: Color | undefined, color: Color, size = 0.6, density = 1): PaintStyle =>
-    createPattern(groundColor, kind, color, { size, density });
+export const createWaderLegs = (color: Color, feathering = 0.29): Figure['legs'] => ({ color, feathering });
 
-export const createStreaks = bindPattern('streaks');
-export const createBars = bindPattern('bars');
-export const createSpots = bindPattern('spots');
-export const createDrops = bindPattern('drops');
-export const createScales = bindPattern('scales');
-export const createChevrons = bindPattern('chevrons');
-export const createMottling = bindPattern('mottling');
-
-/** Returns a slender bill with a dark tip. `baseColor` covers the fraction `baseLength`. */
-export const createBill = (length: number, depth: number, curve = 0, baseColor?: Color, baseLength = 0.45): Bill => ({
-  shape: 'wader',
-  length,
-  depth,
-  curve,
-  color: '#211e1d',
-  base: baseColor,
-  baseLength,
-});
-
-export const createLegs = (color: Color, feathering = 0.29): Figure['legs'] => ({ color, feathering });
-
-export const createPlainWing = (color: Color, edge?: Color, primaries: Feathers = DARK_PRIMARIES): WingPlumage => {
+export const createPlainWaderWing = (color: Color, edge?: Color, primaries: Feathers = DARK_PRIMARIES): WingPlumage => {
   const style = { color, edge, edgeWidth: 1.3 };
   return { all: style, scapulars: style, primaries };
 };
 
 /** Returns a wing with dark-centred feathers. `fringeColor` applies to the scapulars and tertials. */
-export const createFringedWing = (
+export const createFringedWaderWing = (
   covertColor: Color,
   fringeColor: Color,
   edge: Color,

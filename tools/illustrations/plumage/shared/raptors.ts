@@ -1,4 +1,4 @@
-import type { Bill, Color, Mark } from './core/types';
+import type { Bill, Color, Mark } from '../../core/types';
 
 export const RAPTOR_YELLOW = '#e6bf38';
 
@@ -15,10 +15,6 @@ export function createCarpalPatch(color: Color): Mark {
   return { frame: 'wing', ellipse: [0.52, 0.24, 0.085, 0.25], color, surface: 'under' };
 }
 
-export function createOwlBill(color: Color, length = 0.3): Bill {
-  return { shape: 'hooked', length, depth: length / 2, color };
-}
-
 /** Returns the row of pale spots along the scapulars of an owl. */
 export function createScapularSpots(color: Color): Mark {
   return {
@@ -26,6 +22,6 @@ export function createScapularSpots(color: Color): Mark {
     layer: 'front',
     stroke: '0.12,-0.12 0.3,-0.14 0.52,-0.26',
     width: 22,
-    pattern: { kind: 'drops', color: color, size: 1.3, density: 1.8 },
+    pattern: { kind: 'drops', color, size: 1.3, density: 1.8 },
   };
 }

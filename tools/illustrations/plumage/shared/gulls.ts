@@ -1,5 +1,6 @@
 import type { Figure, Mark, WingPlumage } from '../../core/types';
-import { bill, BLACK, head, sharpenEdge, softenEdge } from './waterbirdMarks';
+import { bill, head } from './marks';
+import { BLACK, sharpenEdge, softenEdge } from './paints';
 
 export const GULL_WHITE = '#fcfcfa';
 export const PALE_GRAY = '#c5ced5';

@@ -1,15 +1,7 @@
-import type { Bill, FeatherStyle, Figure, Mark, Paint, Pattern, PointList } from '../../core/types';
-import {
-  BLACK,
-  WHITE,
-  body,
-  createPattern,
-  createSeries,
-  diffuseEdge,
-  plan,
-  planFront,
-  resolvePaint,
-} from './waterbirdMarks';
+import { sampleRange } from '../../core/geometry';
+import type { FeatherStyle, Figure, Mark, Paint, Pattern, PointList } from '../../core/types';
+import { body, plan, planFront } from './marks';
+import { BLACK, createPattern, diffuseEdge, resolvePaint, WHITE } from './paints';
 
 /** Flank outlines in plan units. `DIVING_FLANK` fits the plans `divingDuck` and `seaDuck`. */
 export const DABBLING_FLANK = '350,520! 334,456 362,408 450,390 560,400 660,404 706,424 714,470 694,520!';
@@ -32,9 +24,6 @@ export const createBreast = (paint: Paint): Mark =>
 export const createStern = (paint: Paint): Mark => plan.fillBox([680, 300, 900, 560], paint);
 export const createHood = (paint: Paint, endX = 1.7): Mark => body.fillBox([-1, -1, endX, 2], paint);
 
-export const vermiculate = (groundColor: string, color = '#55565a', opacity = 0.4) =>
-  createPattern(groundColor, 'vermiculation', color, { opacity });
-
 export const createSpeculum = (color: string, tip = WHITE): FeatherStyle => ({
   color,
   bands: [[0.8, 0.9, BLACK]],
@@ -42,19 +31,9 @@ export const createSpeculum = (color: string, tip = WHITE): FeatherStyle => ({
   tipLength: 0.1,
 });
 
-export const createDuckBill = (length: number, color: string, overrides: Partial<Bill> = {}): Bill => ({
-  shape: 'duck',
-  length,
-  depth: 0.58,
-  color,
-  tip: BLACK,
-  tipLength: 0.06,
-  ...overrides,
-});
-
 /** Returns four elongated scapulars, each with a shaft stripe. */
 export const createScapularPlumes = (color: string, shaftColor: string): Mark[] =>
-  createSeries(4, (fraction) => {
+  sampleRange(4, (fraction) => {
     const [x, y] = [560 - 110 * fraction, 334 + 14 * fraction];
     const shaft = `${x},${y} ${x + 90},${y + 12} ${x + 180},${y + 46}`;
     return [planFront.drawStroke(shaft, 19, color), planFront.drawStroke(shaft, 7, shaftColor)];

@@ -1,68 +1,14 @@
-import { sampleRange } from './core/geometry';
-import type { Bill, Color, FeatherStyle, Figure, Mark, PaintStyle, PointList, WingPlumage } from './core/types';
-
-/** The fields that the figures of one species or genus share. */
-export type FigureBase = Omit<Figure, 'speciesId' | 'plumage'>;
-
-export const BLACK = '#1a1a1e';
-export const WHITE = '#f8f6f0';
-
-export const createThinBill = (length: number, depth: number, color: Color = '#26221f', lowerColor = color): Bill => ({
-  shape: 'thin',
-  length,
-  depth,
-  color,
-  lowerColor,
-  tip: color,
-  tipLength: 0.35,
-});
-
-export const createConicalBill = (length: number, depth: number, color: Color, lowerColor = color): Bill => ({
-  shape: 'conical',
-  length,
-  depth,
-  color,
-  lowerColor,
-});
-
-/** Returns `color` overlaid with streaks; the default `size` suits the head. */
-export const createStreakedPaint = (color: Color, streakColor: Color, size = 0.5, weight = 1): PaintStyle => ({
-  color,
-  pattern: { kind: 'streaks', color: streakColor, size, weight, opacity: 0.75 },
-});
-
-export const createHeadPatch = (polygon: PointList, color: Color, edge?: Mark['edge']): Mark => ({
-  frame: 'head',
-  polygon,
-  color,
-  edge: edge ?? 'feathered',
-});
-
-export const createBodyPatch = (polygon: PointList, color: Color, edge?: Mark['edge']): Mark => ({
-  ...createHeadPatch(polygon, color, edge),
-  frame: 'body',
-});
-
-export const createHeadStripe = (stroke: PointList, width: Mark['width'], color: Color): Mark => ({
-  frame: 'head',
-  stroke,
-  width,
-  color,
-});
-
-export const createHeadSpot = (ellipse: Mark['ellipse'], color: Color, edge?: Mark['edge']): Mark => ({
-  frame: 'head',
-  ellipse,
-  color,
-  edge: edge ?? 'feathered',
-});
+import { sampleRange } from '../../core/geometry';
+import type { Color, FeatherStyle, Mark, WingPlumage } from '../../core/types';
+import { head } from './marks';
+import { WARM_WHITE } from './paints';
 
 export const createBroadSupercilium = (color: Color, width = 0.26): Mark =>
-  createHeadStripe('-1.02,-0.14 -0.45,-0.39 0.15,-0.36 0.88,-0.1', width, color);
+  head.drawStroke('-1.02,-0.14 -0.45,-0.39 0.15,-0.36 0.88,-0.1', width, color);
 
 /** Returns a line along the upper, rear and lower edge of the ear coverts. */
 export const createEarCovertBorder = (color: Color, width = 0.12): Mark =>
-  createHeadStripe(
+  head.drawStroke(
     '-0.24,-0.13 0.25,-0.13 0.58,0.06 0.46,0.42 0.05,0.46 -0.45,0.28 -0.85,0.13',
     [0.6, 1, 1.2, 1.2, 0.8, 0.2].map((factor) => factor * width),
     color,
@@ -70,7 +16,7 @@ export const createEarCovertBorder = (color: Color, width = 0.12): Mark =>
 
 /** Returns a patch over the lores, ear coverts and throat. */
 export const createFacePatch = (color: Color): Mark =>
-  createHeadPatch('-1.4,-0.2! -0.85,-0.24 -0.35,-0.33 0.25,-0.18 0.6,0.25 0.42,0.85 -0.2,1.35 -1.4,1.4!', color);
+  head.fillPolygon('-1.4,-0.2! -0.85,-0.24 -0.35,-0.33 0.25,-0.18 0.6,0.25 0.42,0.85 -0.2,1.35 -1.4,1.4!', color);
 
 /** Returns raised crown feathers that peak `height` head radii above the head centre. */
 export const createCrownPeak = (color: Color, height: number): Mark => ({
@@ -123,7 +69,7 @@ export const createBarredWing = (color: Color, edge: Color, barColor: Color, les
 export const createWhiteSidedTail = (color: Color, edge: Color): FeatherStyle => ({
   color,
   edge,
-  outer: WHITE,
+  outer: WARM_WHITE,
   outerCount: 2,
 });
 
@@ -132,3 +78,34 @@ export const createPrimaryPatch = (color: Color, length = 0.12): Mark => ({
   polygon: `0.42,0.2! ${0.42 + length},0.16! ${0.38 + length},0.4! 0.41,0.4!`,
   color,
 });
+
+/** Returns a wing whose feathers have the color `center` and the fringe `edge`, with plain lesser coverts. */
+export function createFringedWing(center: Color, edge: Color, coverts: Color, edgeWidth = 2): WingPlumage {
+  return {
+    all: { color: center, edge, edgeWidth },
+    primaries: { color: center, edge, edgeWidth: Math.min(edgeWidth, 1.4) },
+    lesserCoverts: coverts,
+    medianCoverts: { color: coverts, edge },
+  };
+}
+
+/** Returns the ground color, wing and tail of a figure without wing bars. */
+export function createPlainUpperparts(upperparts: Color, center: Color, edge: Color) {
+  return { upperparts, wing: createFringedWing(center, edge, upperparts), tail: { color: center, edge } };
+}
+
+/** Returns coverts whose tips form a wing bar. */
+export function createWingBar(color: Color, edge: Color, tip: Color, tipLength = 0.2): FeatherStyle {
+  return { color, edge, tip, tipLength };
+}
+
+/** Returns a streak pattern without a ground color in the body-frame rectangle `box`. */
+export function createBodyStreaks(box: NonNullable<Mark['box']>, color: Color, size = 0.7, weight = 1.3): Mark {
+  return { frame: 'body', box, pattern: { kind: 'streaks', color, size, weight } };
+}
+
+/** Returns a supercilium that ends at the head-frame x `endX`. */
+export function createSupercilium(color: Color, endX: number, width: number): Mark {
+  const endY = -0.36 + 0.3 * endX ** 2;
+  return head.drawStroke(`-1.04,-0.1 -0.5,-0.33 ${(endX - 0.4) / 2},-0.37 ${endX},${endY.toFixed(2)}`, width, color);
+}
