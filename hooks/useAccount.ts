@@ -15,7 +15,7 @@ export function useAccountEmail(): string | null {
   return useAppStore(createSessionStore, (state) => state.session?.email ?? null);
 }
 
-/** Returns a function that words the failure of an account action for the user. */
+/** Returns a function that returns the localized message for the error of an account action. */
 export function useGetAccountErrorMessage(): (error: unknown) => string {
   const { t } = useTranslation();
   return (error) => {

@@ -3,22 +3,25 @@ import { useTranslation } from 'react-i18next';
 
 import { getSettingsChanges, roundHomePoint } from '@/lib/alerts/settings';
 import type { AlertSettings } from '@/lib/alerts/types';
+import type { Coordinates } from '@/lib/catalog/types';
+import { hasCoordinates } from '@/lib/geography';
 import type { ObservationPlace } from '@/lib/observations/types';
 import { hasErrorCode } from '@/services/api/ApiError';
+import { getAllTowns } from '@/services/catalog';
 import { createAlertSettingsStore } from '@/stores/alertSettingsStore';
 import { createLocationStore } from '@/stores/locationStore';
 
-import { useAppStore } from './useContainer';
+import { useAdapters, useAppStore } from './useContainer';
 import { useSingleFlight } from './useSingleFlight';
 import { useShowToast } from './useToast';
 
-/** `noPosition` follows the choice of a recent place that was imported without coordinates. */
-type HomeStatus = 'idle' | 'locating' | 'denied' | 'unavailable' | 'noPosition';
+type HomeStatus = 'idle' | 'locating' | 'denied' | 'unavailable';
 type SaveError = 'homeRequired' | 'unreachable' | 'failed';
 
 /** The form holds only the user's edits, so a refresh of `savedSettings` shows through in the other fields. */
 export function useAlertSettingsForm(savedSettings: AlertSettings) {
   const { t } = useTranslation();
+  const { system } = useAdapters();
   const showToast = useShowToast();
   const saveSettings = useAppStore(createAlertSettingsStore, (state) => state.saveSettings);
   const requestPermission = useAppStore(createAlertSettingsStore, (state) => state.requestPermission);
@@ -27,8 +30,8 @@ export function useAlertSettingsForm(savedSettings: AlertSettings) {
   const [homeStatus, setHomeStatus] = useState<HomeStatus>('idle');
   const [saveError, setSaveError] = useState<SaveError | null>(null);
   const [isSaved, setIsSaved] = useState(false);
-  // Each choice of home point takes a new number, so that a fix that arrives after a later choice is dropped.
-  const choiceNumber = useRef(0);
+  // Each selection of a home point increments it, so that the fix of an earlier request is discarded.
+  const latestRequestId = useRef(0);
 
   const settings = { ...savedSettings, ...edits };
   const changes = getSettingsChanges(savedSettings, settings);
@@ -39,24 +42,35 @@ export function useAlertSettingsForm(savedSettings: AlertSettings) {
     setSaveError(null);
   }
 
-  function selectHome({ lat, lng }: Pick<ObservationPlace, 'lat' | 'lng'>) {
-    choiceNumber.current += 1;
-    if (lat === null || lng === null) return setHomeStatus('noPosition');
+  function selectHome({ lat, lng }: Coordinates) {
+    latestRequestId.current += 1;
     setHomeStatus('idle');
     editSettings({ home: { lat, lng } });
   }
 
+  /** A recent place has an observation's exact position, so it is rounded. A town is identified by its coordinates. */
+  function selectPlace(place: ObservationPlace) {
+    if (!hasCoordinates(place)) return;
+    const isTown = getAllTowns().some(({ lat, lng }) => lat === place.lat && lng === place.lng);
+    selectHome(isTown ? place : roundHomePoint(place));
+  }
+
   async function selectCurrentLocation() {
-    const requestNumber = ++choiceNumber.current;
+    const requestId = latestRequestId.current + 1;
+    latestRequestId.current = requestId;
     setHomeStatus('locating');
     const result = await locateDevice({ canPrompt: true });
-    if (requestNumber !== choiceNumber.current) return;
-    if (result.status === 'located') selectHome(roundHomePoint(result.fix));
-    else setHomeStatus(result.status === 'unavailable' ? 'unavailable' : 'denied');
+    if (requestId !== latestRequestId.current) return;
+    if (result.status === 'located') return selectHome(roundHomePoint(result.fix));
+    const failureStatus = result.status === 'unavailable' ? 'unavailable' : 'denied';
+    setHomeStatus(failureStatus);
+    system.announceMessage(t(`alerts.settings.homeProblems.${failureStatus}`));
   }
 
   async function setEnabled(enabled: boolean) {
-    if (enabled && (await requestPermission()) !== 'granted') return;
+    if (enabled && (await requestPermission()) !== 'granted') {
+      return system.announceMessage(t('alerts.permission.denied'));
+    }
     editSettings({ enabled });
     if (enabled && settings.home === null) await selectCurrentLocation();
   }
@@ -84,7 +98,7 @@ export function useAlertSettingsForm(savedSettings: AlertSettings) {
     isSaved,
     isSaving,
     editSettings,
-    selectHome,
+    selectPlace,
     selectCurrentLocation,
     setEnabled,
     submitForm,

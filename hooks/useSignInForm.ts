@@ -2,14 +2,14 @@ import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ApiError, hasErrorCode } from '@/services/api/ApiError';
-import { isEmailAddress, normalizeCode, normalizeEmail, SIGN_IN_CODE_LENGTH } from '@/services/api/signInRules';
+import { isEmailAddress, normalizeCode, normalizeEmail, SIGN_IN_CODE_LENGTH } from '@/lib/signInRules';
 
 import { useAccount, useGetAccountErrorMessage } from './useAccount';
 import { useCountdown } from './useCountdown';
 import { useLanguage } from './useFormatters';
 
 const RESEND_DELAY_SECONDS = 30;
-const DEFAULT_WAIT_SECONDS = 60;
+const DEFAULT_RETRY_AFTER_SECONDS = 60;
 
 type Activity = 'sending' | 'verifying';
 
@@ -33,13 +33,13 @@ export function useSignInForm() {
   function showFailure(error: unknown, failedActivity: Activity) {
     const isSending = failedActivity === 'sending';
     if (error instanceof ApiError && (error.code === 'rate_limited' || error.code === 'too_many_attempts')) {
-      (isSending ? startSendWait : startVerifyWait)(error.retryAfterSeconds ?? DEFAULT_WAIT_SECONDS);
+      (isSending ? startSendWait : startVerifyWait)(error.retryAfterSeconds ?? DEFAULT_RETRY_AFTER_SECONDS);
     } else if (isSending && hasErrorCode(error, 'invalid_request')) {
       setErrorMessage(t('account.errors.invalidEmail'));
     } else {
       setErrorMessage(getErrorMessage(error));
     }
-    // After a connection error the code is still good, and the button sends it again.
+    // After a connection error the code is still valid, and the button sends it again.
     if (!isSending && !hasErrorCode(error, 'unreachable')) setCode('');
   }
 

@@ -1,7 +1,7 @@
-import { format } from 'date-fns/format';
 import { useTranslation } from 'react-i18next';
 
 import { toCalendarDate } from '@/lib/dates';
+import { formatTime } from '@/lib/formatting';
 import { createConnectivityStore } from '@/stores/connectivityStore';
 import { createSyncStore, type SyncStatus } from '@/stores/syncStore';
 
@@ -19,7 +19,7 @@ function getSyncPhase(status: SyncStatus, isOnline: boolean): SyncPhase {
   return status.rejectedRecords.length > 0 ? 'rejected' : 'synced';
 }
 
-/** The sync store's state, with its wording. */
+/** The sync store's state, with its localized texts. */
 export function useSyncStatus() {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
@@ -33,7 +33,7 @@ export function useSyncStatus() {
     if (lastSyncedAt === null) return t('account.sync.neverSynced');
     const instant = new Date(lastSyncedAt);
     const date = toCalendarDate(instant);
-    const time = format(instant, 'HH:mm');
+    const time = formatTime(instant);
     if (date === today) return t('account.sync.lastSyncedToday', { time });
     return t('account.sync.lastSynced', { date: formatDate(date), time });
   }

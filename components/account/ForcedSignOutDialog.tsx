@@ -13,14 +13,16 @@ export function ForcedSignOutDialog() {
   if (!forcedSignOut || forcedSignOut.isAcknowledged) return null;
 
   const { email, unsyncedCount } = forcedSignOut;
-  const sentences = [t('account.forcedSignOut.message', { email })];
-  if (unsyncedCount > 0) sentences.push(t('account.forcedSignOut.unsynced', { count: unsyncedCount, email }));
+  const message =
+    unsyncedCount > 0
+      ? t('account.forcedSignOut.unsynced', { count: unsyncedCount, email })
+      : t('account.forcedSignOut.message', { email });
 
   return (
     <ConfirmDialog
       isVisible
       title={t('account.forcedSignOut.title')}
-      message={sentences.join('\n\n')}
+      message={message}
       confirmLabel={t('account.forcedSignOut.confirm')}
       cancelLabel={t('account.forcedSignOut.cancel')}
       onConfirm={() => {

@@ -8,10 +8,23 @@ import { useFormatters } from '@/hooks/useFormatters';
 import { useObservations } from '@/hooks/useRecords';
 import { useSyncStatus } from '@/hooks/useSyncStatus';
 import { joinDetails } from '@/lib/formatting';
+import type { Observation } from '@/lib/observations/types';
 
 import { SyncStateBadge } from './SyncStateBadge';
 
 const ROW_COUNT = 3;
+
+/** Returns the `ROW_COUNT` observations with the latest `updatedAt`, newest first, in one pass. */
+function selectLatestObservations(observations: readonly Observation[], excludedIds: ReadonlySet<string>) {
+  const latestObservations: Observation[] = [];
+  for (const observation of observations) {
+    if (excludedIds.has(observation.id)) continue;
+    const index = latestObservations.findIndex(({ updatedAt }) => updatedAt < observation.updatedAt);
+    latestObservations.splice(index === -1 ? ROW_COUNT : index, 0, observation);
+    if (latestObservations.length > ROW_COUNT) latestObservations.pop();
+  }
+  return latestObservations;
+}
 
 /** The most recently changed observations, and whether each has reached the server. */
 export function LatestChanges() {
@@ -22,10 +35,7 @@ export function LatestChanges() {
   const { rejectedRecords } = useSyncStatus();
   const latestObservations = useMemo(() => {
     const rejectedIds = new Set(rejectedRecords.map(({ id }) => id));
-    return observations
-      .filter(({ id }) => !rejectedIds.has(id))
-      .sort((first, second) => Number(first.updatedAt < second.updatedAt) - Number(first.updatedAt > second.updatedAt))
-      .slice(0, ROW_COUNT);
+    return selectLatestObservations(observations, rejectedIds);
   }, [observations, rejectedRecords]);
   if (latestObservations.length === 0) return null;
 

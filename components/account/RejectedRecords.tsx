@@ -24,7 +24,11 @@ function RejectedRecordRow({ kind, id, code }: RejectedRecord) {
   const observations = useObservations();
   const lists = useCustomLists();
   // A newer server can send a code that this release has no text for.
-  const reason = t([`account.rejected.reasons.${code}`, 'account.rejected.reasons.invalid_record']);
+  const reason = (
+    <Text variant="secondary" color="error">
+      {t([`account.rejected.reasons.${code}`, 'account.rejected.reasons.invalid_record'])}
+    </Text>
+  );
   const rowProps = { subtitle: reason, hasChevron: true, accessibilityHint: t('account.rejected.editHint') };
 
   if (kind === 'list') {
@@ -51,7 +55,12 @@ function RejectedRecordRow({ kind, id, code }: RejectedRecord) {
     <SpeciesRow
       speciesId={observation.speciesId}
       {...rowProps}
-      subtitle={`${details}\n${reason}`}
+      subtitle={
+        <>
+          {details && `${details}\n`}
+          {reason}
+        </>
+      }
       onPress={() => router.navigate(`/observations/${id}`)}
     />
   );

@@ -5,7 +5,7 @@ import { Button } from '@/components/common/Button';
 import { EmptyState } from '@/components/common/EmptyState';
 import { Screen } from '@/components/common/Screen';
 
-/** Stands in for an account screen that a guest has reached, by a link or through a forced sign-out. */
+/** Replaces an account screen that a guest has reached, by a link or through a forced sign-out. */
 export function SignedOutScreen() {
   const { t } = useTranslation();
   const router = useRouter();

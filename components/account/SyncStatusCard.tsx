@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';
 import { IconTile } from '@/components/common/IconTile';
+import { LiveText } from '@/components/common/LiveText';
 import { Text } from '@/components/common/Text';
 import { useSyncStatus } from '@/hooks/useSyncStatus';
 
@@ -15,11 +16,11 @@ export function SyncStatusCard() {
   const { phase, title, waitingText, lastSyncText, advice, isSyncing, syncNow } = useSyncStatus();
   return (
     <Card style={styles.card}>
-      <View accessible aria-live="polite" style={styles.status}>
+      <View accessible style={styles.status}>
         <IconTile {...SYNC_PHASE_STYLES[phase]} size={64} />
-        <Text variant="heading" isCentered style={styles.title}>
+        <LiveText variant="heading" isCentered style={styles.title}>
           {title}
-        </Text>
+        </LiveText>
         {waitingText !== null && (
           <Text variant="bodyStrong" isCentered>
             {waitingText}

@@ -1,9 +1,9 @@
-import { format } from 'date-fns/format';
 import BellRing from 'lucide-react-native/icons/bell-ring';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { Badge } from '@/components/common/Badge';
+import { BadgeGroup } from '@/components/common/BadgeGroup';
 import { RarityBadge } from '@/components/species/RarityBadge';
 import { SpeciesRow } from '@/components/species/SpeciesRow';
 import { useFormatters } from '@/hooks/useFormatters';
@@ -11,7 +11,7 @@ import { useColors } from '@/hooks/useTheme';
 import type { InboxAlert } from '@/lib/alerts/types';
 import type { Coordinates } from '@/lib/catalog/types';
 import { toCalendarDate } from '@/lib/dates';
-import { joinDetails } from '@/lib/formatting';
+import { formatTime, joinDetails } from '@/lib/formatting';
 import { getDistanceKm } from '@/lib/geography';
 import { findSpecies } from '@/services/catalog';
 
@@ -28,15 +28,15 @@ export function AlertRow({ alert, home, onPress }: AlertRowProps) {
   const { formatDistance, formatRelativeDate } = useFormatters();
   const sentAt = new Date(alert.sentAt);
   // Beside the sighting's date, the time of an alert sent on a later day would mislead.
-  const timeText = toCalendarDate(sentAt) === alert.observedOn ? ` ${format(sentAt, 'HH:mm')}` : '';
+  const timeText = toCalendarDate(sentAt) === alert.observedOn ? ` ${formatTime(sentAt)}` : '';
   return (
     <SpeciesRow
       speciesId={alert.speciesId}
       badges={
-        <View style={styles.badges}>
+        <BadgeGroup>
           <RarityBadge rarityClass={findSpecies(alert.speciesId)?.rarityClass} />
           {!alert.isRead && <Badge label={t('alerts.inbox.unread')} icon={BellRing} tone="primary" />}
-        </View>
+        </BadgeGroup>
       }
       subtitle={joinDetails(alert.placeName, formatRelativeDate(alert.observedOn) + timeText)}
       value={home ? formatDistance(getDistanceKm(home, alert)) : undefined}
@@ -48,5 +48,4 @@ export function AlertRow({ alert, home, onPress }: AlertRowProps) {
 
 const styles = StyleSheet.create({
   row: { borderWidth: 1.5 },
-  badges: { maxWidth: '100%', flexDirection: 'row', flexWrap: 'wrap', gap: 4 },
 });

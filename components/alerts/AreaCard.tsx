@@ -8,6 +8,7 @@ import { StyleSheet, View } from 'react-native';
 import { Banner } from '@/components/common/Banner';
 import { Button } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';
+import { LiveText } from '@/components/common/LiveText';
 import { Text } from '@/components/common/Text';
 import { PlacePickerSheet } from '@/components/places/PlacePickerSheet';
 import type { AlertSettingsForm } from '@/hooks/useAlertSettingsForm';
@@ -34,9 +35,9 @@ export function AreaCard({ form }: { form: AlertSettingsForm }) {
         <Text role="heading" variant="name">
           {t('alerts.settings.home')}
         </Text>
-        <Text aria-live="polite" variant={homeName && !isLocating ? 'bodyStrong' : 'secondary'}>
+        <LiveText variant={homeName && !isLocating ? 'bodyStrong' : 'secondary'}>
           {isLocating ? t('alerts.settings.locating') : (homeName ?? t('alerts.settings.noHome'))}
-        </Text>
+        </LiveText>
       </View>
       {settings.home && <AreaMap home={settings.home} radiusKm={settings.radiusKm} />}
       {homeStatus !== 'idle' && !isLocating && (
@@ -70,7 +71,7 @@ export function AreaCard({ form }: { form: AlertSettingsForm }) {
       <PlacePickerSheet
         title={t('alerts.settings.home')}
         isVisible={isPickerOpen}
-        onSelect={form.selectHome}
+        onSelect={form.selectPlace}
         onClose={() => setIsPickerOpen(false)}
       />
     </Card>

@@ -1,11 +1,8 @@
 import { expect, type Page } from '@playwright/test';
 
-import { fetchSignInCode } from '../../test/sync/support/signInCode';
-import { createEmail } from '../support/account';
 import { getApiUrl } from '../support/fixtures';
-import type { ScreenState } from './types';
-
-type Translate = Parameters<NonNullable<ScreenState['prepare']>>[1];
+import { openCodeStep, signIn } from './signIn';
+import type { ScreenState, Translate } from './types';
 
 const PROFILE = { path: '/profile', device: { sampleObservationCount: 42 } };
 const CORS_HEADERS = { 'Access-Control-Allow-Origin': '*', 'Access-Control-Expose-Headers': 'Retry-After' };
@@ -17,23 +14,6 @@ function pressButton(page: Page, name: string): Promise<void> {
 function respondWithError(page: Page, path: string, status: number, code: string) {
   const headers = { ...CORS_HEADERS, 'Retry-After': '600' };
   return page.route(getApiUrl() + path, (route) => route.fulfill({ status, headers, json: { code, message: '' } }));
-}
-
-async function openCodeStep(page: Page, t: Translate) {
-  const email = createEmail();
-  await pressButton(page, t('account.signIn.title'));
-  await page.getByRole('textbox', { name: t('account.signIn.email') }).fill(email);
-  await pressButton(page, t('account.signIn.sendCode'));
-  const codeField = page.getByRole('textbox', { name: t('account.code.label') });
-  await expect(codeField).toBeVisible();
-  return { email, codeField };
-}
-
-async function signIn(page: Page, t: Translate): Promise<string> {
-  const { email, codeField } = await openCodeStep(page, t);
-  await codeField.fill(await fetchSignInCode(getApiUrl(), email));
-  await expect(codeField).toBeHidden();
-  return email;
 }
 
 async function openAccount(page: Page, t: Translate, expectedStatus = t('account.sync.phases.synced')) {

@@ -1,13 +1,11 @@
 import { expect, type Page, type Route } from '@playwright/test';
 
 import type { Schemas } from '../../services/api/types';
-import { fetchSignInCode } from '../../test/sync/support/signInCode';
-import { createEmail } from '../support/account';
 import { createSighting } from '../support/alerts';
 import { getApiUrl } from '../support/fixtures';
-import type { ScreenState } from './types';
+import { signIn } from './signIn';
+import type { ScreenState, Translate } from './types';
 
-type Translate = Parameters<NonNullable<ScreenState['prepare']>>[1];
 type RouteHandler = (route: Route) => Promise<void> | void;
 
 const HOME = { lat: 56.66, lng: 16.36 };
@@ -53,21 +51,13 @@ function pressButton(page: Page, name: string): Promise<void> {
   return page.getByRole('button', { name }).first().click();
 }
 
-async function signIn(page: Page, t: Translate, routes: Record<string, RouteHandler>): Promise<void> {
+async function signInWithRoutes(page: Page, t: Translate, routes: Record<string, RouteHandler>): Promise<void> {
   for (const [path, handler] of Object.entries(routes)) await page.route(getApiUrl() + path, handler);
-  const email = createEmail();
-  await pressButton(page, t('account.signIn.title'));
-  await page.getByRole('textbox', { name: t('account.signIn.email') }).fill(email);
-  await pressButton(page, t('account.signIn.sendCode'));
-  const codeField = page.getByRole('textbox', { name: t('account.code.label') });
-  await expect(codeField).toBeVisible();
-  await codeField.fill(await fetchSignInCode(getApiUrl(), email));
-  await expect(codeField).toBeHidden();
-  await expect(page.getByText(t('account.signIn.done'))).toBeHidden();
+  await signIn(page, t);
 }
 
 async function openScreen(page: Page, t: Translate, screen: 'settings' | 'inbox', routes = {}): Promise<void> {
-  await signIn(page, t, routes);
+  await signInWithRoutes(page, t, routes);
   await pressButton(page, t(`alerts.${screen}.title`));
   await expect(page.getByRole('heading', { name: t(`alerts.${screen}.title`) })).toBeVisible();
 }
@@ -83,7 +73,7 @@ export const ALERTS_STATES: ScreenState[] = [
     name: 'alerts/profile-card',
     ...ALLOWED,
     async prepare(page, t) {
-      await signIn(page, t, createEnabledRoutes());
+      await signInWithRoutes(page, t, createEnabledRoutes());
       await expectText(page, t('alerts.card.unread', { count: 2 }));
     },
   },

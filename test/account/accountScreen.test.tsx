@@ -32,6 +32,30 @@ it('shows how many changes wait while offline', async () => {
   expect(screen.getByText('You are offline')).toBeOnTheScreen();
 });
 
+it('announces a change of the sync status on iOS', async () => {
+  const syncRoute = jest.fn(ACCOUNT_ROUTES['POST /sync']);
+  const { adapters } = await renderSignedIn('/account', { 'POST /sync': syncRoute });
+  await screen.findByText('Everything is synced');
+  syncRoute.mockImplementation(FAILING_SYNC['POST /sync']);
+
+  await pressButton('Sync now');
+
+  await waitFor(() => expect(adapters.system.announceMessage).toHaveBeenCalledWith('Could not sync'));
+});
+
+it('lists the three latest changes, newest first', async () => {
+  const observations = [2, 5, 1, 3, 4].map((day) => {
+    const { syncState, userId, ...record } = createObservation({ placeName: `Place ${day}` });
+    return { ...record, updatedAt: `2026-05-0${day}T08:00:00.000Z` };
+  });
+  const routes = { 'POST /sync': () => ({ data: { ...EMPTY_SYNC_RESPONSE, observations } }) };
+
+  await renderSignedIn('/account', routes, { observations: [] });
+
+  const subtitles = await screen.findAllByText(/^Place/);
+  expect(subtitles.map(({ props }) => props.children.split(' · ')[0])).toEqual(['Place 5', 'Place 4', 'Place 3']);
+});
+
 it('syncs when the app returns to the foreground', async () => {
   const syncRoute = jest.fn(ACCOUNT_ROUTES['POST /sync']);
   const addEventListener = jest.mocked(AppState.addEventListener).mockClear();
