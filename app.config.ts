@@ -70,6 +70,7 @@ export default function createAppConfig(): ExpoConfig {
     userInterfaceStyle: 'automatic',
     icon: './assets/brand/icon.png',
     locales: { en: './locales/native/en.json', sv: './locales/native/sv.json' },
+    experiments: { reactCompiler: true },
     extra: { apiUrl: settings.API_URL },
     ios: {
       bundleIdentifier: identifier,

@@ -1,7 +1,8 @@
-import { useEffect, useState } from 'react';
-import { AccessibilityInfo, useWindowDimensions } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 
-import { useAdapters } from './useContainer';
+import { createMotionStore } from '@/stores/motionStore';
+
+import { useAdapters, useAppStore } from './useContainer';
 
 /** Below this width, in points divided by the font scale, side-by-side text no longer fits. */
 const MIN_SIDE_BY_SIDE_WIDTH = 270;
@@ -13,11 +14,5 @@ export function useIsStackedLayout(): boolean {
 }
 
 export function useIsMotionReduced(): boolean {
-  const [isMotionReduced, setIsMotionReduced] = useState(false);
-  useEffect(() => {
-    void AccessibilityInfo.isReduceMotionEnabled().then(setIsMotionReduced);
-    const subscription = AccessibilityInfo.addEventListener('reduceMotionChanged', setIsMotionReduced);
-    return () => subscription.remove();
-  }, []);
-  return isMotionReduced;
+  return useAppStore(createMotionStore, (state) => state.isMotionReduced);
 }

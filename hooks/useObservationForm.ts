@@ -1,18 +1,21 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 
+import { isCalendarDate } from '@/lib/dates';
 import {
   convertDraftToFields,
   type ObservationDraft,
   type ObservationErrors,
   validateObservationDraft,
 } from '@/lib/observations/observationForm';
-import { getSharingObstacle } from '@/lib/observations/sharing';
+import { getSharingRestriction } from '@/lib/observations/sharing';
 import type { Observation } from '@/lib/observations/types';
-import { findSpecies } from '@/services/catalog';
+import { createSitePlace } from '@/lib/places/placeNames';
+import { findSite, findSpecies } from '@/services/catalog';
 
 import { useFinishingWrite } from './useFinishingWrite';
 import { useObservationActions } from './useObservationActions';
 import { usePlaceSelection } from './usePlaceSelection';
+import { useUserId } from './useRecords';
 import { useToday } from './useToday';
 
 export interface ObservationFormOptions {
@@ -20,35 +23,47 @@ export interface ObservationFormOptions {
   original?: Observation;
   /** Prefills a new observation. */
   speciesId?: string;
+  observedOn?: string;
+  siteId?: string;
 }
 
 type DraftValues = Omit<ObservationDraft, 'place'>;
 
-function createInitialValues({ original, speciesId }: ObservationFormOptions, today: string): DraftValues {
+function createInitialValues(
+  { original, speciesId, observedOn = '' }: ObservationFormOptions,
+  today: string,
+): DraftValues {
   if (original) return { ...original, countText: String(original.count ?? '') };
   const knownSpeciesId = findSpecies(speciesId ?? '')?.id ?? null;
-  return { speciesId: knownSpeciesId, observedOn: today, countText: '1', note: '', isShared: false };
+  return {
+    speciesId: knownSpeciesId,
+    observedOn: isCalendarDate(observedOn) ? observedOn : today,
+    countText: '1',
+    note: '',
+    isShared: false,
+  };
 }
 
-function getInitialPlace(original: Observation | undefined) {
-  if (!original) return 'locate';
+function getInitialPlace({ original, siteId }: ObservationFormOptions) {
+  const site = siteId === undefined ? undefined : findSite(siteId);
+  if (!original) return site ? createSitePlace(site) : 'locate';
   return original.lat === null && original.placeName === '' ? null : original;
 }
 
 export function useObservationForm(options: ObservationFormOptions, onInvalid: (errors: ObservationErrors) => void) {
   const { original } = options;
   const today = useToday();
+  const userId = useUserId();
   const { saveObservation, deleteObservation } = useObservationActions();
-  const placeSelector = usePlaceSelection(getInitialPlace(original));
+  const placeSelector = usePlaceSelection(getInitialPlace(options));
   const [initialValues] = useState(() => createInitialValues(options, today));
   const [values, setValues] = useState(initialValues);
   const [hasSubmitted, setHasSubmitted] = useState(false);
   const [isWaitingForFix, setIsWaitingForFix] = useState(false);
-  const [finishWith, isFinished] = useFinishingWrite();
+  const [runFinalWrite, isFinished] = useFinishingWrite();
 
-  const draft: ObservationDraft = { ...values, place: placeSelector.place };
-  const { selection } = placeSelector;
-  const isLocating = selection.source === 'none' && selection.status === 'locating';
+  const draft: ObservationDraft = { ...values, place: placeSelector.selection?.place ?? null };
+  const isLocating = placeSelector.locationStatus === 'locating';
   const allErrors = validateObservationDraft(draft, today, original ?? null);
   const errors = isLocating ? { ...allErrors, place: null } : allErrors;
 
@@ -59,14 +74,20 @@ export function useObservationForm(options: ObservationFormOptions, onInvalid: (
     if (!isValid || draft.speciesId === null) return onInvalid(errors);
     if (isLocating) return;
 
-    const isShared =
-      draft.isShared && getSharingObstacle(findSpecies(draft.speciesId), draft.observedOn, today) === null;
+    // The switch is hidden after a forced sign-out, and the next account must not publish a guest's observation.
+    const hasAccount = (original ? original.userId : userId) !== null;
+    const restriction = getSharingRestriction(findSpecies(draft.speciesId), draft.observedOn, today);
+    const isShared = draft.isShared && hasAccount && restriction === null;
     const fields = convertDraftToFields({ ...draft, isShared }, draft.speciesId);
-    finishWith(() => saveObservation({ ...original, ...fields }));
+    runFinalWrite(() => saveObservation({ ...original, ...fields }));
   }
 
   // A tap on Save before the fix has arrived completes when it does.
-  const submitWaitingForm = useEffectEvent(submitForm);
+  const submitWaitingForm = useEffectEvent(() => {
+    // Without a fix, an earlier place is not what the user asked to save.
+    if (placeSelector.locationStatus === null) submitForm();
+    else setIsWaitingForFix(false);
+  });
   useEffect(() => {
     if (!isWaitingForFix || isLocating) return;
     const timer = setTimeout(() => submitWaitingForm());
@@ -85,6 +106,6 @@ export function useObservationForm(options: ObservationFormOptions, onInvalid: (
     isFinished,
     updateDraft: (changes: Partial<DraftValues>) => setValues((currentValues) => ({ ...currentValues, ...changes })),
     submitForm,
-    deleteOriginal: () => original && finishWith(() => deleteObservation(original)),
+    deleteOriginal: () => original && runFinalWrite(() => deleteObservation(original)),
   };
 }

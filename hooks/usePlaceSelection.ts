@@ -9,14 +9,20 @@ import { createLocationStore, type LocationResult } from '@/stores/locationStore
 
 import { useAppStore } from './useContainer';
 
-export type PlaceSelection =
-  | { source: 'none'; status: 'locating' | 'unset' | Exclude<LocationResult['status'], 'located'> }
-  | { source: 'location'; place: ObservationPlace; accuracyMeters: number | null }
-  | { source: 'map' | 'search' | 'initial'; place: ObservationPlace };
+export interface PlaceSelection {
+  source: 'location' | 'map' | 'search' | 'initial';
+  place: ObservationPlace;
+  /** Set for a place from a fix. */
+  accuracyMeters?: number | null;
+}
+
+/** A request for the current location that is pending or gave no fix. */
+export type LocationStatus = 'locating' | Exclude<LocationResult['status'], 'located'>;
 
 export interface PlaceSelector {
-  selection: PlaceSelection;
-  place: ObservationPlace | null;
+  /** A request for the current location leaves it as it is until there is a fix. */
+  selection: PlaceSelection | null;
+  locationStatus: LocationStatus | null;
   countyCode: string | null;
   /** Whether the user has chosen or renamed the place. */
   isEdited: boolean;
@@ -26,64 +32,65 @@ export interface PlaceSelector {
   renamePlace(placeName: string): void;
 }
 
-function convertToSelection(result: LocationResult): PlaceSelection {
-  if (result.status !== 'located') return { source: 'none', status: result.status };
-  const place = createPositionPlace(result.fix, getAllSites(), getAllTowns());
-  return { source: 'location', place, accuracyMeters: result.fix.accuracyMeters };
+function createNamedPlace(position: Coordinates): ObservationPlace {
+  return createPositionPlace(position, getAllSites(), getAllTowns());
 }
 
 /** The place of a form. With `initialPlace` set to `locate`, it takes a fresh fix if the permission is already given. */
 export function usePlaceSelection(initialPlace: ObservationPlace | 'locate' | null): PlaceSelector {
   const locateDevice = useAppStore(createLocationStore, (state) => state.locateDevice);
+  const isLocatedOnMount = initialPlace === 'locate';
   const [isEdited, setIsEdited] = useState(false);
-  const [selection, setSelection] = useState((): PlaceSelection => {
-    if (initialPlace === 'locate') return { source: 'none', status: 'locating' };
-    return initialPlace ? { source: 'initial', place: initialPlace } : { source: 'none', status: 'unset' };
-  });
-  // Each choice takes a new number, so that a fix that arrives after a later choice is dropped.
-  const choiceNumber = useRef(0);
+  const [locationStatus, setLocationStatus] = useState<LocationStatus | null>(isLocatedOnMount ? 'locating' : null);
+  const [selection, setSelection] = useState<PlaceSelection | null>(
+    initialPlace === null || isLocatedOnMount ? null : { source: 'initial', place: initialPlace },
+  );
+  // Each choice takes a new id, so that a fix that arrives after a later choice is dropped.
+  const latestRequestId = useRef(0);
 
   const requestFix = useCallback(
     (canPrompt: boolean) => {
-      const requestNumber = ++choiceNumber.current;
+      const requestId = ++latestRequestId.current;
       void locateDevice({ canPrompt }).then((result) => {
-        if (requestNumber === choiceNumber.current) setSelection(convertToSelection(result));
+        if (requestId !== latestRequestId.current) return;
+        if (result.status !== 'located') return setLocationStatus(result.status);
+        setSelection({
+          source: 'location',
+          place: createNamedPlace(result.fix),
+          accuracyMeters: result.fix.accuracyMeters,
+        });
+        setLocationStatus(null);
       });
     },
     [locateDevice],
   );
 
-  const isLocatedOnMount = initialPlace === 'locate';
   useEffect(() => {
     if (isLocatedOnMount) requestFix(false);
   }, [isLocatedOnMount, requestFix]);
 
   function applyChoice(chosenSelection: PlaceSelection) {
-    choiceNumber.current += 1;
+    latestRequestId.current += 1;
     setSelection(chosenSelection);
+    setLocationStatus(null);
     setIsEdited(true);
   }
 
-  const place = selection.source === 'none' ? null : selection.place;
-  const countyCode = useMemo(
-    () => (place && hasCoordinates(place) ? findCountyCode(place, getAllTowns()) : null),
-    [place],
-  );
-
+  const place = selection?.place;
   return {
     selection,
-    place,
-    countyCode,
+    locationStatus,
+    countyCode: useMemo(() => (place && hasCoordinates(place) ? findCountyCode(place, getAllTowns()) : null), [place]),
     isEdited,
     selectCurrentLocation() {
-      applyChoice({ source: 'none', status: 'locating' });
+      setLocationStatus('locating');
+      setIsEdited(true);
       requestFix(true);
     },
-    selectMapPoint: (position) =>
-      applyChoice({ source: 'map', place: createPositionPlace(position, getAllSites(), getAllTowns()) }),
+    selectMapPoint: (position) => applyChoice({ source: 'map', place: createNamedPlace(position) }),
     selectSearchResult: (chosenPlace) => applyChoice({ source: 'search', place: chosenPlace }),
     renamePlace(placeName) {
-      if (selection.source !== 'none') applyChoice({ ...selection, place: { ...selection.place, placeName } });
+      if (selection) applyChoice({ ...selection, place: { ...selection.place, placeName } });
     },
   };
 }

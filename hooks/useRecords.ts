@@ -1,3 +1,5 @@
+import { useDeferredValue } from 'react';
+
 import type { CustomList } from '@/lib/lists/types';
 import { getLifeList, type Ticks } from '@/lib/observations/ticks';
 import type { Observation } from '@/lib/observations/types';
@@ -5,8 +7,9 @@ import { createRecordsStore, type RecordsState } from '@/stores/recordsStore';
 
 import { useAppStore, useContainer } from './useContainer';
 
+/** After a change, screens render in the background, so that the save's own feedback is never held up by them. */
 export function useObservations(): readonly Observation[] {
-  return useAppStore(createRecordsStore, (state) => state.observations);
+  return useDeferredValue(useAppStore(createRecordsStore, (state) => state.observations));
 }
 
 export function useCustomLists(): readonly CustomList[] {

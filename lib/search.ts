@@ -10,7 +10,7 @@ export interface SearchEntry<Item> {
   foldedGroup: string;
 }
 
-const RANK = { exact: 0, primaryPrefix: 1, prefix: 2, wordPrefix: 3, substring: 4, group: 5 };
+const RANK = { exact: 0, primaryPrefix: 1, prefix: 2, wordPrefix: 3, primarySubstring: 4, substring: 5, group: 6 };
 const RANK_COUNT = Object.keys(RANK).length;
 
 /** The first of `names` is the one that the user sees. */
@@ -30,8 +30,8 @@ function hasWordPrefixes(foldedNames: string, words: readonly string[]): boolean
 }
 
 /**
- * Returns the items that match `query`: exact names first, then prefixes (the displayed name before the others), word
- * prefixes, substrings and groups. Items of one rank keep the order of `entries`.
+ * Returns the items that match `query`: exact names first, then prefixes, word prefixes, substrings and groups. A prefix
+ * or substring of the displayed name ranks above one of another name. Items of one rank keep the order of `entries`.
  */
 export function searchEntries<Item>(entries: readonly SearchEntry<Item>[], query: string): Item[] {
   const foldedQuery = foldText(query);
@@ -50,6 +50,7 @@ export function searchEntries<Item>(entries: readonly SearchEntry<Item>[], query
       if (words.length === 1 ? foldedNames.includes(wordPattern) : hasWordPrefixes(foldedNames, words)) {
         return RANK.wordPrefix;
       }
+      if (primaryName.includes(typedQuery)) return RANK.primarySubstring;
       if (foldedNames.includes(foldedQuery)) return RANK.substring;
     }
     return foldedGroup.includes(foldedQuery) ? RANK.group : null;

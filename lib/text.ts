@@ -23,7 +23,7 @@ export function foldText(text: string): string {
 }
 
 /** Returns a key whose code-unit order is Swedish alphabetical order, in which å, ä and ö follow z. */
-export function getSwedishSortKey(text: string): string {
+function getSwedishSortKey(text: string): string {
   return foldText(normalizeName(text).replace(/å/g, 'z{').replace(/ä/g, 'z}').replace(/ö/g, 'z~'));
 }
 

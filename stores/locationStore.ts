@@ -1,9 +1,10 @@
 import { createStore } from 'zustand';
 
+import { awaitWithTimeout } from '@/lib/async';
 import type { Coordinates } from '@/lib/catalog/types';
 import { findCountyCode } from '@/lib/places/placeNames';
 import { getAllTowns } from '@/services/catalog';
-import type { LocationAdapter, PositionFix } from '@/services/device/location';
+import type { PositionFix } from '@/services/device/location';
 
 import type { StoreFactory } from './container';
 import { createSettingsStore } from './settingsStore';
@@ -23,20 +24,6 @@ interface LocationState {
   updateCounty(position: Coordinates): void;
 }
 
-async function requestFix(location: LocationAdapter): Promise<PositionFix | null> {
-  let timer: ReturnType<typeof setTimeout> | undefined;
-  const timeout = new Promise<null>((resolve) => {
-    timer = setTimeout(() => resolve(null), FIX_TIMEOUT_MS);
-  });
-  try {
-    return await Promise.race([location.getCurrentFix(), timeout]);
-  } catch {
-    return null;
-  } finally {
-    clearTimeout(timer);
-  }
-}
-
 export const createLocationStore: StoreFactory<LocationState> = ({ adapters: { location, system }, resolve }) =>
   createStore((set, get) => ({
     lastFix: null,
@@ -45,7 +32,7 @@ export const createLocationStore: StoreFactory<LocationState> = ({ adapters: { l
       const permission = await (canPrompt ? location.requestPermission() : location.getPermissionStatus());
       if (permission !== 'granted') return { status: permission };
 
-      const fix = await requestFix(location);
+      const fix = await awaitWithTimeout(location.getCurrentFix(), FIX_TIMEOUT_MS).catch(() => null);
       const isFresh = fix !== null && system.getCurrentTime().getTime() - fix.timestamp <= MAX_FIX_AGE_MS;
       if (!isFresh) return { status: 'unavailable' };
 

@@ -16,7 +16,7 @@ export interface Settings {
   hasSeenIntroduction: boolean;
 }
 
-export const DEFAULT_SETTINGS: Settings = {
+const DEFAULT_SETTINGS: Settings = {
   theme: 'system',
   language: 'system',
   speciesNameLanguage: 'sv',

@@ -13,6 +13,7 @@ export function CardList<Item>({ renderItem, ...listProps }: CardListProps<Item>
   return (
     <FlashList
       keyboardShouldPersistTaps="handled"
+      automaticallyAdjustKeyboardInsets
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={styles.content}
       {...listProps}

@@ -1,7 +1,6 @@
 import { Card } from './Card';
-import { CheckMark } from './CheckMark';
 import { Icon, type IconSource } from './Icon';
-import { Row } from './Row';
+import { RadioRow } from './RadioRow';
 import { Sheet } from './Sheet';
 
 export interface Option<Value> {
@@ -29,15 +28,14 @@ export function OptionSheet<Value>({ title, options, value, onChange, isVisible,
     <Sheet title={title} isVisible={isVisible} onClose={onClose}>
       <Card isFlush role="radiogroup" aria-label={title}>
         {options.map((option) => (
-          <Row
+          <RadioRow
             key={String(option.value)}
-            role="radio"
-            aria-checked={option.value === value}
+            isChecked={option.value === value}
             title={option.label}
-            titleVariant="bodyStrong"
+
             subtitle={option.description}
             leading={option.icon && <Icon source={option.icon} color="textSecondary" />}
-            trailing={<CheckMark isChecked={option.value === value} size={24} />}
+
             onPress={() => {
               onChange(option.value);
               onClose();

@@ -4,7 +4,10 @@ import Modal from 'react-native-modal';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useIsMotionReduced } from '@/hooks/useLayout';
+import { useOverlayQueue } from '@/hooks/useOverlayQueue';
 import { useColors } from '@/hooks/useTheme';
+
+import { OverlayScope } from './OverlayScope';
 
 interface OverlayProps {
   label: string;
@@ -21,6 +24,9 @@ export function Overlay({ label, isVisible, position, onClose, children }: Overl
   // The library treats a duration of 0 as its default.
   const durationMs = useIsMotionReduced() ? 1 : 220;
   const isAtBottom = position === 'bottom';
+  const { isMounted, reportHidden } = useOverlayQueue(isVisible);
+  if (!isMounted) return null;
+
   return (
     <Modal
       role="group"
@@ -37,6 +43,7 @@ export function Overlay({ label, isVisible, position, onClose, children }: Overl
       onBackdropPress={onClose}
       onBackButtonPress={onClose}
       onAccessibilityEscape={onClose}
+      onModalHide={reportHidden}
       statusBarTranslucent
       style={styles.modal}
     >
@@ -45,7 +52,7 @@ export function Overlay({ label, isVisible, position, onClose, children }: Overl
         keyboardVerticalOffset={isAtBottom ? -insets.bottom : 0}
         style={[styles.content, isAtBottom ? styles.bottom : styles.center]}
       >
-        {children}
+        <OverlayScope>{children}</OverlayScope>
       </KeyboardAvoidingView>
     </Modal>
   );

@@ -1,6 +1,6 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import X from 'lucide-react-native/icons/x';
-import type { ReactNode, Ref } from 'react';
+import { type ReactNode, type Ref, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -11,6 +11,9 @@ import { SPACING } from '@/theme';
 
 import { IconButton } from './IconButton';
 import { Text } from './Text';
+
+/** Past this scroll offset, a floating header gets a background so that text does not run behind its buttons. */
+const OPAQUE_HEADER_OFFSET = 150;
 
 interface ScreenProps {
   title?: string;
@@ -42,6 +45,7 @@ export function Screen({
   const backgroundColor = useColors().background;
   const insets = useSafeAreaInsets();
   const goBack = useGoBack();
+  const [isScrolled, setIsScrolled] = useState(false);
   return (
     <KeyboardAvoidingView
       behavior="padding"
@@ -62,13 +66,23 @@ export function Screen({
             {headerActions}
           </View>
         )}
-        {floatingHeader ? <View style={[styles.floatingHeader, { top: insets.top }]}>{floatingHeader}</View> : null}
+        {floatingHeader ? (
+          <View style={[styles.floatingHeader, { top: insets.top }, isScrolled && { backgroundColor }]}>
+            {floatingHeader}
+          </View>
+        ) : null}
         {hasOwnScrolling ? (
           <View style={styles.fill}>{children}</View>
         ) : (
           <ScrollView
             ref={scrollRef}
             tabIndex={0}
+            scrollEventThrottle={50}
+            onScroll={
+              floatingHeader
+                ? ({ nativeEvent }) => setIsScrolled(nativeEvent.contentOffset.y > OPAQUE_HEADER_OFFSET)
+                : undefined
+            }
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={styles.content}
           >
@@ -93,11 +107,13 @@ const styles = StyleSheet.create({
   floatingHeader: {
     position: 'absolute',
     zIndex: 1,
-    left: 20,
-    right: 20,
+    left: 0,
+    right: 0,
     flexDirection: 'row',
     justifyContent: 'space-between',
+    paddingHorizontal: 20,
     paddingTop: 18,
+    paddingBottom: SPACING.gap,
     pointerEvents: 'box-none',
   },
   content: { gap: SPACING.gap, paddingHorizontal: SPACING.gutter, paddingBottom: SPACING.padding },

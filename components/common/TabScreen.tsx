@@ -9,7 +9,7 @@ import { SPACING } from '@/theme';
 
 import { Text } from './Text';
 
-/** The page of a tab: the blue wash, and the space for the status bar. */
+/** The page of a tab: the header gradient, and the space for the status bar. */
 export function TabFrame({ children }: { children: ReactNode }) {
   const colors = useColors();
   const insets = useSafeAreaInsets();
@@ -17,10 +17,10 @@ export function TabFrame({ children }: { children: ReactNode }) {
     <View role="main" style={[styles.frame, { backgroundColor: colors.background, paddingTop: insets.top }]}>
       <LinearGradient
         colors={[colors.headerGradientStart, colors.background]}
-        locations={[0, 0.85]}
-        start={{ x: 0.62, y: 0 }}
+        locations={[0, 0.72]}
+        start={{ x: 0.58, y: 0 }}
         end={{ x: 0.5, y: 1 }}
-        style={[styles.wash, { height: insets.top + 190 }]}
+        style={[styles.headerGradient, { height: insets.top + 220 }]}
       />
       {children}
     </View>
@@ -75,7 +75,7 @@ export function TabScreen({ children, ...headerProps }: TabHeaderProps & { child
 
 const styles = StyleSheet.create({
   frame: { flex: 1 },
-  wash: { position: 'absolute', top: 0, left: 0, right: 0 },
+  headerGradient: { position: 'absolute', top: 0, left: 0, right: 0 },
   header: { gap: 10, paddingHorizontal: SPACING.titleInset, paddingTop: 18, paddingBottom: 14 },
   titleLine: {
     minHeight: 40,

@@ -18,7 +18,7 @@ interface TextFieldProps extends TextInputProps {
 export function TextField({ label, error, hint, style, onFocus, onBlur, ...inputProps }: TextFieldProps) {
   const colors = useColors();
   const [isFocused, setIsFocused] = useState(false);
-  const restingBorderColor = isFocused ? colors.primary : colors.border;
+  const validBorderColor = isFocused ? colors.primary : colors.border;
   return (
     <View style={styles.field}>
       <View style={styles.labelLine}>
@@ -43,7 +43,7 @@ export function TextField({ label, error, hint, style, onFocus, onBlur, ...input
           {
             color: colors.text,
             backgroundColor: colors.background,
-            borderColor: error ? colors.error : restingBorderColor,
+            borderColor: error ? colors.error : validBorderColor,
           },
           style,
         ]}

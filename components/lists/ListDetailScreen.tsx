@@ -16,8 +16,9 @@ import { NotFoundScreen } from '@/components/root/NotFoundScreen';
 import { useCustomLists } from '@/hooks/useRecords';
 import { useAlphabeticalSpecies } from '@/hooks/useSpecies';
 import { useDescribeList, useListName, useListProgress } from '@/hooks/useTickLists';
+import { useToday } from '@/hooks/useToday';
 import { LIST_ORDERS, listLatestTickedIds, type ListOrder, sortSpeciesIds } from '@/lib/lists/listOrder';
-import { findListDefinition, formatProgress, type ListDefinition } from '@/lib/lists/tickLists';
+import { findListDefinition, formatProgress, getLogPrefill, type ListDefinition } from '@/lib/lists/tickLists';
 import { getAllSpecies, getTopLists } from '@/services/catalog';
 import { SPACING } from '@/theme';
 
@@ -31,6 +32,7 @@ function ListDetail({ definition }: { definition: ListDefinition }) {
   const alphabeticalSpecies = useAlphabeticalSpecies();
   const [order, setOrder] = useState<ListOrder>(definition.kind === 'top' ? 'name' : 'tickDate');
   const [isMissingOnly, setIsMissingOnly] = useState(false);
+  const logPrefill = getLogPrefill(definition, useToday());
   const { ticks } = progress;
 
   const speciesIds = useMemo(() => {
@@ -78,7 +80,7 @@ function ListDetail({ definition }: { definition: ListDefinition }) {
       <CardList
         data={speciesIds}
         keyExtractor={(speciesId) => speciesId}
-        renderItem={({ item }) => <ListSpeciesRow speciesId={item} tick={ticks.get(item)} />}
+        renderItem={({ item }) => <ListSpeciesRow speciesId={item} tick={ticks.get(item)} logPrefill={logPrefill} />}
         ListHeaderComponent={header}
         ListEmptyComponent={<EmptyState speciesId="alcedo-atthis" message={t('lists.nothingMissing')} />}
       />

@@ -51,7 +51,7 @@ function ListEditor({ initialList }: { initialList: CustomListInput }) {
   const runWrite = useRunWrite();
   const showToast = useShowToast();
   const scrollRef = useRef<ScrollView>(null);
-  const [finishWith, isFinished] = useFinishingWrite();
+  const [runFinalWrite, isFinished] = useFinishingWrite();
   const [list, setList] = useState(initialList);
   const [hasSubmitted, setHasSubmitted] = useState(false);
   const otherLists = useCustomLists().filter(({ id }) => id !== list.id);
@@ -73,7 +73,7 @@ function ListEditor({ initialList }: { initialList: CustomListInput }) {
     const isValid = Object.values(errors).every((errorCode) => errorCode === null);
     // Errors stay hidden during the save, when the stored list would count as a clash with its own name.
     setHasSubmitted(!isValid);
-    if (isValid) finishWith(() => runWrite(saveList));
+    if (isValid) runFinalWrite(() => runWrite(saveList));
     else if (errors.name) scrollRef.current?.scrollTo({ y: 0, animated: false });
     else scrollRef.current?.scrollToEnd({ animated: false });
   }

@@ -7,11 +7,18 @@ import { SpeciesRow } from '@/components/species/SpeciesRow';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useGetSpeciesName } from '@/hooks/useSpecies';
 import { joinDetails } from '@/lib/formatting';
+import type { getLogPrefill } from '@/lib/lists/tickLists';
 import type { Observation } from '@/lib/observations/types';
 import { findSpecies } from '@/services/catalog';
 
+interface ListSpeciesRowProps {
+  speciesId: string;
+  tick: Observation | undefined;
+  logPrefill: ReturnType<typeof getLogPrefill>;
+}
+
 /** A ticked row tells when and where, and opens the species. An unticked row opens the log form. */
-export function ListSpeciesRow({ speciesId, tick }: { speciesId: string; tick: Observation | undefined }) {
+export function ListSpeciesRow({ speciesId, tick, logPrefill }: ListSpeciesRowProps) {
   const { t } = useTranslation();
   const router = useRouter();
   const { formatRelativeDate } = useFormatters();
@@ -21,7 +28,7 @@ export function ListSpeciesRow({ speciesId, tick }: { speciesId: string; tick: O
   const rarityLabel = species && species.rarityClass !== 'common' && t(`species.rarity.${species.rarityClass}`);
 
   function openRow() {
-    if (!tick) router.navigate({ pathname: '/observations/new', params: { speciesId } });
+    if (!tick) router.navigate({ pathname: '/observations/new', params: { speciesId, ...logPrefill } });
     else router.navigate(species ? `/species/${speciesId}` : `/observations/${tick.id}`);
   }
 

@@ -17,7 +17,7 @@ export function PastTicksScreen() {
   const getRecords = useGetRecords();
   const runWrite = useRunWrite();
   const showToast = useShowToast();
-  const [finishWith, isFinished] = useFinishingWrite();
+  const [runFinalWrite, isFinished] = useFinishingWrite();
   const [selectedIds, setSelectedIds] = useState<string[]>([]);
   const count = selectedIds.length;
 
@@ -40,7 +40,7 @@ export function PastTicksScreen() {
         <Button
           label={count === 0 ? t('lists.pastTicks.selectFirst') : t('lists.pastTicks.add', { count })}
           disabled={count === 0}
-          onPress={() => finishWith(() => runWrite(savePastTicks))}
+          onPress={() => runFinalWrite(() => runWrite(savePastTicks))}
         />
       }
     >

@@ -16,32 +16,42 @@ interface DateCardProps {
   date: CalendarDate | null;
   error?: string | null;
   onChange(date: CalendarDate): void;
+  /** Called when any of the choices is pressed. */
+  onPress?(): void;
 }
 
-export function DateCard({ date, error, onChange }: DateCardProps) {
+export function DateCard({ date, error, onChange, onPress }: DateCardProps) {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
   const today = useToday();
   const yesterday = getPreviousDate(today);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const isOtherDate = date !== null && date !== today && date !== yesterday;
+
+  /** A null `chosenDate` opens the date picker. */
+  function selectChoice(chosenDate: CalendarDate | null) {
+    onPress?.();
+    if (chosenDate === null) setIsPickerOpen(true);
+    else onChange(chosenDate);
+  }
+
   return (
     <Card>
       <Text variant="secondary">{t('observations.date')}</Text>
       <ChipGroup>
-        <Chip role="radio" label={t('common.today')} isSelected={date === today} onPress={() => onChange(today)} />
+        <Chip role="radio" label={t('common.today')} isSelected={date === today} onPress={() => selectChoice(today)} />
         <Chip
           role="radio"
           label={t('common.yesterday')}
           isSelected={date === yesterday}
-          onPress={() => onChange(yesterday)}
+          onPress={() => selectChoice(yesterday)}
         />
         <Chip
           role="radio"
           label={isOtherDate ? formatDate(date) : t('observations.pickDate')}
           icon={Calendar}
           isSelected={isOtherDate}
-          onPress={() => setIsPickerOpen(true)}
+          onPress={() => selectChoice(null)}
         />
       </ChipGroup>
       {date === null && <Text variant="secondary">{t('observations.pastTickHint')}</Text>}

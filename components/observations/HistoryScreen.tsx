@@ -1,5 +1,5 @@
 import Trash from 'lucide-react-native/icons/trash';
-import { useMemo, useState } from 'react';
+import { useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -16,9 +16,13 @@ import { useObservations } from '@/hooks/useRecords';
 import { useScrollResetRef } from '@/hooks/useScrollResetRef';
 import { useGetSpeciesName, useLikelihoods, useSpeciesSearch } from '@/hooks/useSpecies';
 import { buildHistory, type HistoryItem } from '@/lib/observations/history';
+import type { Observation } from '@/lib/observations/types';
 import { SPACING } from '@/theme';
 
 import { ObservationRow } from './ObservationRow';
+
+/** After a deletion the next row moves under the finger, where a double tap would delete it too. */
+const DOUBLE_TAP_MS = 500;
 
 export function HistoryScreen() {
   const { t } = useTranslation();
@@ -26,6 +30,7 @@ export function HistoryScreen() {
   const { deleteObservation } = useObservationActions();
   const getSpeciesName = useGetSpeciesName();
   const observations = useObservations();
+  const lastDeletionTime = useRef(-Infinity);
   const [query, setQuery] = useState('');
   const listRef = useScrollResetRef<HistoryItem>(query);
   const matchingSpecies = useSpeciesSearch(query, useLikelihoods());
@@ -33,6 +38,12 @@ export function HistoryScreen() {
     () => buildHistory(observations, query, new Set(matchingSpecies?.map(({ id }) => id))),
     [matchingSpecies, observations, query],
   );
+
+  function deleteUnlessRepeated(observation: Observation, pressTime: number) {
+    if (pressTime - lastDeletionTime.current < DOUBLE_TAP_MS) return;
+    lastDeletionTime.current = pressTime;
+    void deleteObservation(observation);
+  }
 
   function renderItem({ item }: { item: HistoryItem }) {
     if (item.kind === 'date')
@@ -50,7 +61,7 @@ export function HistoryScreen() {
             size={36}
             color="textSecondary"
             background="background"
-            onPress={() => void deleteObservation(observation)}
+            onPress={({ timeStamp }) => deleteUnlessRepeated(observation, timeStamp)}
           />
         }
       />

@@ -1,7 +1,7 @@
 import Trash from 'lucide-react-native/icons/trash';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { ScrollView } from 'react-native';
+import { Keyboard, type ScrollView } from 'react-native';
 
 import { Button } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';
@@ -39,6 +39,14 @@ export function ObservationFormScreen(options: ObservationFormOptions) {
   const observations = useObservations();
   const isSignedIn = useUserId() !== null;
   const likelihoods = useLikelihoods(placeSelector.countyCode, observedOn === null ? undefined : getMonth(observedOn));
+
+  /** The note is at the end of the form, which the keyboard covers when it opens. */
+  function revealNote() {
+    const subscription = Keyboard.addListener('keyboardDidShow', () => {
+      subscription.remove();
+      scrollRef.current?.scrollToEnd({ animated: false });
+    });
+  }
 
   function getErrorMessage(field: keyof ObservationErrors) {
     const errorCode = form.errors?.[field];
@@ -84,6 +92,7 @@ export function ObservationFormScreen(options: ObservationFormOptions) {
           value={draft.note}
           error={getErrorMessage('note')}
           onChangeText={(note) => updateDraft({ note })}
+          onFocus={revealNote}
         />
       </Card>
       {isSignedIn && (

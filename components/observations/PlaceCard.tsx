@@ -9,21 +9,19 @@ import { Button } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';
 import { Chip, ChipGroup } from '@/components/common/Chip';
 import { FieldError } from '@/components/common/FieldError';
+import { LiveText } from '@/components/common/LiveText';
 import { Text } from '@/components/common/Text';
 import { TextField } from '@/components/common/TextField';
 import { MapPointSheet } from '@/components/explore/MapPointSheet';
 import { PlacePickerSheet } from '@/components/places/PlacePickerSheet';
 import { useAdapters } from '@/hooks/useContainer';
 import { useFormatters } from '@/hooks/useFormatters';
-import type { PlaceSelection, PlaceSelector } from '@/hooks/usePlaceSelection';
+import type { LocationStatus, PlaceSelector } from '@/hooks/usePlaceSelection';
 import { useColors } from '@/hooks/useTheme';
-import { hasCoordinates } from '@/lib/geography';
+import { hasCoordinates, isApproximateAccuracy } from '@/lib/geography';
 import { SPACING } from '@/theme';
 
-/** A fix that is less accurate than this is called approximate. */
-const APPROXIMATE_ACCURACY_METERS = 500;
-
-function PlaceStatus({ status }: { status: Extract<PlaceSelection, { source: 'none' }>['status'] }) {
+function PlaceStatus({ status }: { status: LocationStatus | 'unset' }) {
   const { t } = useTranslation();
   const { system } = useAdapters();
   const colors = useColors();
@@ -31,9 +29,7 @@ function PlaceStatus({ status }: { status: Extract<PlaceSelection, { source: 'no
     <>
       <View style={styles.status}>
         {status === 'locating' && <ActivityIndicator aria-hidden color={colors.primary} />}
-        <Text variant="secondary" aria-live="polite">
-          {t(`observations.placeStatus.${status}`)}
-        </Text>
+        <LiveText variant="secondary">{t(`observations.placeStatus.${status}`)}</LiveText>
       </View>
       {status === 'denied' && (
         <Button
@@ -48,19 +44,33 @@ function PlaceStatus({ status }: { status: Extract<PlaceSelection, { source: 'no
   );
 }
 
-export function PlaceCard({ selector, error }: { selector: PlaceSelector; error?: string | null }) {
+interface PlaceCardProps {
+  selector: PlaceSelector;
+  error?: string | null;
+  onOpenPicker?(): void;
+}
+
+export function PlaceCard({ selector, error, onOpenPicker }: PlaceCardProps) {
   const { t } = useTranslation();
   const { formatDistance } = useFormatters();
   const [openSheet, setOpenSheet] = useState<'map' | 'search' | null>(null);
-  const { selection, place } = selector;
-  const isLocating = selection.source === 'none' && selection.status === 'locating';
-  const isSiteSelected = selection.source === 'search' || (selection.source === 'initial' && place?.siteId !== null);
+  const { selection, locationStatus } = selector;
+  const place = selection?.place;
+  const source = locationStatus === 'locating' ? 'location' : selection?.source;
+  const isSiteSelected = source === 'search' || (source === 'initial' && place?.siteId !== null);
+
+  function openPicker(sheet: 'map' | 'search') {
+    onOpenPicker?.();
+    setOpenSheet(sheet);
+  }
 
   function describeAccuracy(): string | undefined {
-    if (selection.source !== 'location' || selection.accuracyMeters === null) return undefined;
-    const distance = formatDistance(selection.accuracyMeters / 1000);
-    const isApproximate = selection.accuracyMeters > APPROXIMATE_ACCURACY_METERS;
-    return t(isApproximate ? 'observations.approximateAccuracy' : 'observations.accuracy', { distance });
+    const accuracyMeters = selection?.accuracyMeters ?? null;
+    if (accuracyMeters === null) return undefined;
+    const distance = formatDistance(accuracyMeters / 1000);
+    return t(isApproximateAccuracy(accuracyMeters) ? 'observations.approximateAccuracy' : 'observations.accuracy', {
+      distance,
+    });
   }
 
   return (
@@ -71,27 +81,26 @@ export function PlaceCard({ selector, error }: { selector: PlaceSelector; error?
           role="radio"
           label={t('observations.here')}
           icon={LocateFixed}
-          isSelected={selection.source === 'location' || isLocating}
+          isSelected={source === 'location'}
           onPress={selector.selectCurrentLocation}
         />
         <Chip
           role="radio"
           label={t('observations.onMap')}
           icon={MapPin}
-          isSelected={selection.source === 'map'}
-          onPress={() => setOpenSheet('map')}
+          isSelected={source === 'map'}
+          onPress={() => openPicker('map')}
         />
         <Chip
           role="radio"
           label={t('observations.atSite')}
           icon={TowerControl}
           isSelected={isSiteSelected}
-          onPress={() => setOpenSheet('search')}
+          onPress={() => openPicker('search')}
         />
       </ChipGroup>
-      {selection.source === 'none' ? (
-        <PlaceStatus status={selection.status} />
-      ) : (
+      {(locationStatus !== null || !selection) && <PlaceStatus status={locationStatus ?? 'unset'} />}
+      {selection && (
         <TextField
           label={t('observations.placeName')}
           hint={describeAccuracy()}

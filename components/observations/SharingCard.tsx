@@ -4,7 +4,7 @@ import { Card } from '@/components/common/Card';
 import { SwitchRow } from '@/components/common/SwitchRow';
 import { useToday } from '@/hooks/useToday';
 import type { CalendarDate } from '@/lib/dates';
-import { getSharingObstacle } from '@/lib/observations/sharing';
+import { getSharingRestriction } from '@/lib/observations/sharing';
 import { findSpecies } from '@/services/catalog';
 
 interface SharingCardProps {
@@ -16,14 +16,14 @@ interface SharingCardProps {
 
 export function SharingCard({ speciesId, date, isShared, onChange }: SharingCardProps) {
   const { t } = useTranslation();
-  const obstacle = getSharingObstacle(findSpecies(speciesId ?? ''), date, useToday());
+  const restriction = getSharingRestriction(findSpecies(speciesId ?? ''), date, useToday());
   return (
     <Card isFlush>
       <SwitchRow
         title={t('observations.sharing.title')}
-        subtitle={t(`observations.sharing.${obstacle ?? 'explanation'}`)}
-        isOn={isShared && obstacle === null}
-        isDisabled={obstacle !== null}
+        subtitle={t(`observations.sharing.${restriction ?? 'explanation'}`)}
+        isOn={isShared && restriction === null}
+        isDisabled={restriction !== null}
         onChange={onChange}
       />
     </Card>

@@ -18,7 +18,7 @@ import { useObservations } from '@/hooks/useRecords';
 import { useAlphabeticalSpecies, useLikelihoods, useSpeciesByLikelihood } from '@/hooks/useSpecies';
 import { getMonth } from '@/lib/dates';
 import { joinDetails } from '@/lib/formatting';
-import { listOutingSpecies, type Outing } from '@/lib/observations/quickLog';
+import { canDecrementEntry, listOutingSpecies, type Outing } from '@/lib/observations/quickLog';
 import { getEarnedTickKind, getTickKind } from '@/lib/observations/ticks';
 import { getAllSpecies } from '@/services/catalog';
 
@@ -100,7 +100,7 @@ export function QuickLogChecklist({ outing, countyCode, onEditOuting }: QuickLog
               count={entry?.count ?? 0}
               tickKind={entry ? getEarnedTickKind(observations, entry) : getTickKind(observations, id, outing.date)}
               onIncrement={() => incrementCount(id)}
-              onDecrement={() => decrementCount(id)}
+              onDecrement={entry && canDecrementEntry(entry) ? () => decrementCount(id) : null}
             />
           );
         }}

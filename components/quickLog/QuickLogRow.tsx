@@ -19,7 +19,8 @@ interface QuickLogRowProps {
   count: number;
   tickKind: TickKind | null;
   onIncrement(): void;
-  onDecrement(): void;
+  /** Null when no bird can be removed. */
+  onDecrement: (() => void) | null;
 }
 
 /** The whole row adds a bird. The minus button appears at the far end from the plus, so that a repeated tap never lands on it. */
@@ -51,7 +52,7 @@ export function QuickLogRow({ speciesId, count, tickKind, onIncrement, onDecreme
         </View>
       }
       leadingAction={
-        count > 0 && (
+        onDecrement && (
           <IconButton
             icon={Minus}
             label={t('quickLog.removeOne', { name })}

@@ -15,7 +15,7 @@ import { findSite } from '@/services/catalog';
 
 import { QuickLogChecklist } from './QuickLogChecklist';
 
-/** Shows the checklist as soon as there is a place, and otherwise asks for the place and date. */
+/** Asks for the place and date. It moves on to the checklist at the first fix, unless the user has begun to choose. */
 export function QuickLogScreen({ siteId }: { siteId?: string }) {
   const { t } = useTranslation();
   const today = useToday();
@@ -23,7 +23,8 @@ export function QuickLogScreen({ siteId }: { siteId?: string }) {
   const placeSelector = usePlaceSelection(site ? createSitePlace(site) : 'locate');
   const [date, setDate] = useState(today);
   const [isEditing, setIsEditing] = useState(false);
-  const { place } = placeSelector;
+  const place = placeSelector.selection?.place ?? null;
+  const startEditing = () => setIsEditing(true);
   const dateError = validateObservedOn(date, today);
   const placeError = place && validatePlaceName(place.placeName);
   const outing = useMemo(
@@ -32,13 +33,7 @@ export function QuickLogScreen({ siteId }: { siteId?: string }) {
   );
 
   if (outing && !isEditing) {
-    return (
-      <QuickLogChecklist
-        outing={outing}
-        countyCode={placeSelector.countyCode}
-        onEditOuting={() => setIsEditing(true)}
-      />
-    );
+    return <QuickLogChecklist outing={outing} countyCode={placeSelector.countyCode} onEditOuting={startEditing} />;
   }
   return (
     <Screen
@@ -46,8 +41,17 @@ export function QuickLogScreen({ siteId }: { siteId?: string }) {
       footer={<Button label={t('quickLog.start')} disabled={!outing} onPress={() => setIsEditing(false)} />}
     >
       <EmptyState speciesId="motacilla-alba" message={t('quickLog.introduction')} isCompact />
-      <DateCard date={date} error={dateError && t(`observations.errors.${dateError}`)} onChange={setDate} />
-      <PlaceCard selector={placeSelector} error={placeError && t(`observations.errors.${placeError}`)} />
+      <DateCard
+        date={date}
+        error={dateError && t(`observations.errors.${dateError}`)}
+        onChange={setDate}
+        onPress={startEditing}
+      />
+      <PlaceCard
+        selector={placeSelector}
+        onOpenPicker={startEditing}
+        error={placeError && t(`observations.errors.${placeError}`)}
+      />
     </Screen>
   );
 }

@@ -1,6 +1,7 @@
 import { useFonts } from 'expo-font';
 import { type ReactNode, useCallback, useEffect, useState } from 'react';
 
+import { OverlayScope } from '@/components/common/OverlayScope';
 import { AdaptersContext, ContainerContext } from '@/hooks/useContainer';
 import { useSetting } from '@/hooks/useSettings';
 import type { Adapters } from '@/services/device/adapters';
@@ -46,7 +47,9 @@ function Startup({ adapters, children }: { adapters: Adapters; children: ReactNo
   }
   return (
     <ContainerContext value={container}>
-      <StoredAppearance>{children}</StoredAppearance>
+      <StoredAppearance>
+        <OverlayScope>{children}</OverlayScope>
+      </StoredAppearance>
     </ContainerContext>
   );
 }

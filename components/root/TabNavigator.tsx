@@ -4,8 +4,9 @@ import ChartColumn from 'lucide-react-native/icons/chart-column';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import MapIcon from 'lucide-react-native/icons/map';
 import User from 'lucide-react-native/icons/user';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 
 import { Icon } from '@/components/common/Icon';
 import { Text } from '@/components/common/Text';
@@ -26,6 +27,10 @@ const TABS = [
 ] as const;
 
 const MAX_BADGE_COUNT = 9;
+/** iOS has no trait for a tab, and would read it as plain text. */
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
+/** Leaves the first screen time to appear before the other tabs are prepared, one at a time. */
+const PRELOAD_INTERVAL_MS = 400;
 
 function getTabColor(isSelected: boolean) {
   return isSelected ? 'primary' : 'textSecondary';
@@ -37,6 +42,17 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const unreadAlertCount = useUnreadAlertCount();
   // Five labels do not fit beside each other in very large text, so the icons grow instead.
   const hasLabels = !useIsStackedLayout();
+
+  useEffect(() => {
+    function preloadTab(routeName: string) {
+      const { routes, index } = navigation.getState();
+      if (routes[index]?.name !== routeName) navigation.preload(routeName);
+    }
+    const timers = TABS.slice(1).map(({ routeName }, index) =>
+      setTimeout(preloadTab, (index + 1) * PRELOAD_INTERVAL_MS, routeName),
+    );
+    return () => timers.forEach(clearTimeout);
+  }, [navigation]);
 
   function selectTab(routeName: string) {
     const target = state.routes.find((route) => route.name === routeName)?.key;
@@ -61,7 +77,7 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps) {
           return (
             <Touchable
               key={routeName}
-              role="tab"
+              role={TAB_ROLE}
               aria-selected={isSelected}
               aria-label={badgeCount > 0 ? t('common.tabs.withUnread', { label, count: badgeCount }) : label}
               style={styles.tab}

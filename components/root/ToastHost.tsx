@@ -8,7 +8,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '@/components/common/Icon';
 import { Text } from '@/components/common/Text';
 import { Touchable } from '@/components/common/Touchable';
-import { useAppStore } from '@/hooks/useContainer';
+import { useAdapters, useAppStore } from '@/hooks/useContainer';
 import { useColors } from '@/hooks/useTheme';
 import { createToastStore } from '@/stores/toastStore';
 import { FLOATING_SHADOW, MIN_TOUCH_SIZE, RADII, SPACING } from '@/theme';
@@ -16,11 +16,14 @@ import { FLOATING_SHADOW, MIN_TOUCH_SIZE, RADII, SPACING } from '@/theme';
 const ICONS = { success: CircleCheck, tick: Star, error: CircleAlert };
 const DURATION_MS = 4500;
 const DURATION_WITH_ACTION_MS = 8000;
+/** A screen reader's user must first navigate to the action. */
+const SCREEN_READER_DURATION_MS = 60_000;
 /** Clears the tab bar and a screen's footer button. */
 const BOTTOM_OFFSET = 80;
 
 export function ToastHost() {
   const { toast, hideToast } = useAppStore(createToastStore, (state) => state);
+  const { system } = useAdapters();
   const backgroundColor = useColors().inverseSurface;
   const bottom = useSafeAreaInsets().bottom + BOTTOM_OFFSET;
 
@@ -28,9 +31,18 @@ export function ToastHost() {
     if (!toast) return;
     // An open keyboard would cover the toast.
     Keyboard.dismiss();
-    const timer = setTimeout(hideToast, toast.action ? DURATION_WITH_ACTION_MS : DURATION_MS);
-    return () => clearTimeout(timer);
-  }, [hideToast, toast]);
+    let timer = setTimeout(hideToast, toast.action ? DURATION_WITH_ACTION_MS : DURATION_MS);
+    let isCurrent = true;
+    void system.isScreenReaderEnabled().then((isEnabled) => {
+      if (!isEnabled || !isCurrent || !toast.action) return;
+      clearTimeout(timer);
+      timer = setTimeout(hideToast, SCREEN_READER_DURATION_MS);
+    });
+    return () => {
+      isCurrent = false;
+      clearTimeout(timer);
+    };
+  }, [hideToast, system, toast]);
 
   if (!toast) return null;
   const { kind = 'success', message, action } = toast;

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Card } from '@/components/common/Card';
 import { Chip } from '@/components/common/Chip';
+import { LiveText } from '@/components/common/LiveText';
 import { Text } from '@/components/common/Text';
 import { useLanguage } from '@/hooks/useFormatters';
 import { useIsStackedLayout } from '@/hooks/useLayout';
@@ -114,9 +115,7 @@ export function RangeCard({ range, recordCount }: { range: SwedishRange; recordC
                 ))
             )}
           </View>
-          <Text variant="secondary" aria-live="polite">
-            {sentence}
-          </Text>
+          <LiveText variant="secondary">{sentence}</LiveText>
         </View>
       </View>
       {recordCount !== null && <Text>{t('speciesDetail.range.recordCount', { count: recordCount })}</Text>}

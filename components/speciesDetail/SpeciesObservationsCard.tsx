@@ -14,7 +14,7 @@ import { sortNewestFirst } from '@/lib/observations/ticks';
 import type { Observation } from '@/lib/observations/types';
 import { RADII, SPACING } from '@/theme';
 
-function Milestone({ label, observation }: { label: string; observation: Observation }) {
+function ObservationSummary({ label, observation }: { label: string; observation: Observation }) {
   const { formatRelativeDate } = useFormatters();
   const backgroundColor = useColors().primaryContainer;
   const dateText = formatRelativeDate(observation.observedOn);
@@ -23,7 +23,7 @@ function Milestone({ label, observation }: { label: string; observation: Observa
       accessible
       role="group"
       aria-label={`${label}: ${joinDetails(dateText, observation.placeName)}`}
-      style={[styles.milestone, { backgroundColor }]}
+      style={[styles.summary, { backgroundColor }]}
     >
       <Text variant="captionStrong" color="primary">
         {label}
@@ -53,9 +53,9 @@ export function SpeciesObservationsCard({ speciesId }: { speciesId: string }) {
   }
   return (
     <Card title={title} isFlush>
-      <View style={styles.milestones}>
-        <Milestone label={t('speciesDetail.observations.first')} observation={first} />
-        <Milestone label={t('speciesDetail.observations.latest')} observation={latest} />
+      <View style={styles.summaries}>
+        <ObservationSummary label={t('speciesDetail.observations.first')} observation={first} />
+        <ObservationSummary label={t('speciesDetail.observations.latest')} observation={latest} />
       </View>
       <ExpandableRows
         items={observations}
@@ -67,12 +67,12 @@ export function SpeciesObservationsCard({ speciesId }: { speciesId: string }) {
 }
 
 const styles = StyleSheet.create({
-  milestones: {
+  summaries: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     gap: SPACING.gap,
     paddingHorizontal: SPACING.padding,
     paddingVertical: 6,
   },
-  milestone: { flexGrow: 1, minWidth: '45%', maxWidth: '100%', padding: 12, borderRadius: RADII.thumbnail },
+  summary: { flexGrow: 1, minWidth: '45%', maxWidth: '100%', padding: 12, borderRadius: RADII.thumbnail },
 });

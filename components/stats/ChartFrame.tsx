@@ -14,6 +14,9 @@ const MAX_LABEL_SCALE = 1.3;
 /** The width of a digit, relative to the font size. */
 const CHARACTER_WIDTH = 0.62;
 
+/** The least distance between axis labels, relative to their width. */
+const LABEL_SPACING = 1.6;
+
 export interface AxisLabel {
   index: number;
   text: string;
@@ -57,7 +60,7 @@ export function ChartFrame({ slotCount, labels, description, maxValue, onSelect,
     getX: (index) => leftMargin + (index + 0.5) * slotWidth,
     getY: (value) => TOP_MARGIN + PLOT_HEIGHT * (1 - value / axisMaximum),
   };
-  const labelWidth = ((labels[0]?.text.length ?? 1) * CHARACTER_WIDTH + 0.4) * fontSize;
+  const labelWidth = (labels[0]?.text.length ?? 1) * CHARACTER_WIDTH * fontSize;
   const textProps = { fill: colors.textSecondary, fontFamily: FONTS.regular, fontSize };
   const height = plot.getY(0) + fontSize + 10;
 
@@ -87,7 +90,7 @@ export function ChartFrame({ slotCount, labels, description, maxValue, onSelect,
             </G>
           ))}
           {children(plot)}
-          {thinLabels(labels, Math.floor(plotWidth / labelWidth)).map(({ index, text }) => (
+          {thinLabels(labels, Math.floor(plotWidth / (labelWidth * LABEL_SPACING))).map(({ index, text }) => (
             <SvgText
               key={index}
               x={Math.min(plot.getX(index), width - labelWidth / 2)}

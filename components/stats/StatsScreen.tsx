@@ -17,7 +17,7 @@ import { listYears } from '@/lib/observations/ticks';
 
 import { TopPlacesCard } from './TopPlacesCard';
 import { TotalsCard } from './TotalsCard';
-import { CumulativeCard, NewSpeciesCard } from './TrendCards';
+import { CumulativeCard, NewSpeciesPerMonthCard } from './TrendCards';
 import { YearsCard } from './YearsCard';
 
 function EmptyStats() {
@@ -66,7 +66,7 @@ function Statistics({ years }: { years: number[] }) {
         ) : (
           <>
             <CumulativeCard trend={trend} />
-            <NewSpeciesCard trend={trend} />
+            <NewSpeciesPerMonthCard trend={trend} />
             <YearsCard totals={yearTotals} selectedYear={year} />
           </>
         )}

@@ -71,7 +71,7 @@ export function CumulativeCard({ trend }: { trend: Trend }) {
   );
 }
 
-export function NewSpeciesCard({ trend }: { trend: Trend }) {
+export function NewSpeciesPerMonthCard({ trend }: { trend: Trend }) {
   const { t } = useTranslation();
   const { labels, getMonthName } = useMonthAxis(trend);
   const counts = trend.newSpeciesCounts;

@@ -21,6 +21,9 @@ export const devSystemAdapter: SystemAdapter = {
   ...systemAdapter,
   useFontScale: () => useDevSettings((settings) => settings.fontScale),
   setColorScheme: () => undefined,
+  // A browser's screen reader follows the status and alert roles instead.
+  announceMessage: () => undefined,
+  isScreenReaderEnabled: async () => false,
   playHaptic: () => undefined,
   openUrl: async (url) => window.open(url, '_blank', 'noopener'),
   // The simulated user allows everything in the system settings, and returns to the app.

@@ -1,10 +1,11 @@
 import type { Site, TopList, TopListId } from '../catalog/types';
+import type { CalendarDate } from '../dates';
 import { getLifeList, getYearList, type Ticks } from '../observations/ticks';
 import type { Observation } from '../observations/types';
 import { getCustomListTicks } from './listTicks';
 import type { CustomList } from './types';
 
-export const LIFE_LIST_ID = 'life';
+const LIFE_LIST_ID = 'life';
 
 export type ListDefinition =
   | { kind: 'life' }
@@ -79,4 +80,14 @@ export function getListProgress(
 
 export function formatProgress({ ticks, speciesIds }: ListProgress): string {
   return `${ticks.size} / ${speciesIds.length}`;
+}
+
+/** Returns the date and site that a new observation needs to tick the list, where today and here would not do. */
+export function getLogPrefill(
+  definition: ListDefinition,
+  today: CalendarDate,
+): { observedOn?: CalendarDate; siteId?: string } {
+  const list = definition.kind === 'custom' ? definition.list : null;
+  const endDate = definition.kind === 'year' ? `${definition.year}-12-31` : list?.endDate;
+  return { ...(endDate && endDate < today && { observedOn: endDate }), ...(list?.siteId && { siteId: list.siteId }) };
 }

@@ -35,9 +35,18 @@ export function getOutingEntries(
 }
 
 /** Returns `entry` with one more bird, or a new observation of one bird. */
-export function addBird(entry: Observation | undefined, speciesId: string, { date, place }: Outing): ObservationInput {
+export function incrementEntry(
+  entry: Observation | undefined,
+  speciesId: string,
+  { date, place }: Outing,
+): ObservationInput {
   if (entry) return { ...entry, count: Math.min(MAX_COUNT, (entry.count ?? 0) + 1) };
   return { ...place, speciesId, observedOn: date, count: 1, note: '', isShared: false };
+}
+
+/** Removing the last bird deletes the observation, which must not take a note or a shared report with it. */
+export function canDecrementEntry({ count, note, isShared }: Observation): boolean {
+  return count !== 1 || (note === '' && !isShared);
 }
 
 /** Returns the likely species in the order of `orderedSpecies`, after any others that the outing has logged. */

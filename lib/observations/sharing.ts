@@ -7,7 +7,7 @@ import { type CalendarDate, toLocalDate } from '../dates';
 const SHARING_DAY_COUNT = 7;
 
 /** Returns why the server would withhold an observation from the public feed, or null if it would not. */
-export function getSharingObstacle(
+export function getSharingRestriction(
   species: Species | undefined,
   date: CalendarDate | null,
   today: CalendarDate,

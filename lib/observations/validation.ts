@@ -3,7 +3,7 @@ import { countCodePoints } from '../text';
 
 export const MAX_COUNT = 9999;
 export const MAX_NOTE_LENGTH = 1000;
-export const MAX_PLACE_NAME_LENGTH = 200;
+const MAX_PLACE_NAME_LENGTH = 200;
 
 export type DateErrorCode = 'dateInvalid' | 'dateInFuture' | 'dateTooEarly';
 

@@ -41,7 +41,7 @@ function accumulateCounts(counts: readonly number[], baseline = 0): number[] {
   return counts.map((count) => (total += count));
 }
 
-export function countPastTicks(observations: readonly Observation[]): number {
+function countPastTicks(observations: readonly Observation[]): number {
   return [...getLifeList(observations).values()].filter(({ observedOn }) => observedOn === null).length;
 }
 

@@ -1,3 +1,5 @@
+import { createTaskQueue } from '@/lib/async';
+
 export type SqlValue = string | number | null;
 
 export interface SqlReader {
@@ -13,7 +15,7 @@ export interface SqlConnection extends SqlReader {
 
 /** Serializes all access to one connection, so that transactions never overlap and reads see only committed rows. */
 export class Database implements SqlReader {
-  private lastOperation: Promise<unknown> = Promise.resolve();
+  private readonly enqueueOperation = createTaskQueue();
 
   constructor(private readonly connection: SqlConnection) {}
 
@@ -47,11 +49,5 @@ export class Database implements SqlReader {
       await this.connection.execute('ROLLBACK').catch(() => undefined);
       throw error;
     }
-  }
-
-  private enqueueOperation<Result>(operation: () => Promise<Result>): Promise<Result> {
-    const result = this.lastOperation.then(operation);
-    this.lastOperation = result.catch(() => undefined);
-    return result;
   }
 }

@@ -17,6 +17,7 @@ export interface SystemAdapter {
   getLocales(): DeviceLocale[];
   useFontScale(): number;
   announceMessage(message: string): void;
+  isScreenReaderEnabled(): Promise<boolean>;
   playHaptic(kind: 'success' | 'selection'): void;
   /** Applies the app's theme to native views, such as the keyboard and the date dialog. */
   setColorScheme(theme: 'system' | 'light' | 'dark'): void;
@@ -30,7 +31,8 @@ export const systemAdapter: SystemAdapter = {
   createId: randomUUID,
   getLocales,
   useFontScale: () => useWindowDimensions().fontScale,
-  announceMessage: (message) => AccessibilityInfo.announceForAccessibility(message),
+  announceMessage: (message) => AccessibilityInfo.announceForAccessibilityWithOptions(message, { queue: true }),
+  isScreenReaderEnabled: () => AccessibilityInfo.isScreenReaderEnabled(),
   playHaptic(kind) {
     const feedback =
       kind === 'success'

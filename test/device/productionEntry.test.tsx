@@ -56,7 +56,7 @@ async function renderFirstScreen() {
   // Only the first start shows the introduction.
   const skipButton = screen.queryByRole('button', { name: 'Skip' });
   if (skipButton) fireEvent.press(skipButton);
-  await screen.findByRole('tab', { name: 'Explore' }, { timeout: 60_000 });
+  await screen.findByRole('button', { name: 'Explore' }, { timeout: 60_000 });
   await act(() => jest.advanceTimersByTimeAsync(1000));
 }
 

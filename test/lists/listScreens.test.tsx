@@ -34,6 +34,16 @@ describe('List Detail', () => {
     expect([getPathname(), getSearchParams()]).toEqual(['/observations/new', { speciesId: 'upupa-epops' }]);
   });
 
+  it('prefills the form so that the observation ticks a past trip at a site', async () => {
+    const list = createCustomList({ speciesIds: ['upupa-epops'], endDate: '2025-05-07', siteId: 'ottenby' });
+    const { getRecords } = await renderApp(`/lists/${list.id}`, { lists: [list] });
+    await pressButton(/^Härfågel/);
+
+    await pressButton('Save');
+
+    expect(getRecords().observations).toMatchObject([{ observedOn: '2025-05-07', siteId: 'ottenby' }]);
+  });
+
   it('deletes the list but none of its observations', async () => {
     const { getRecords } = await renderTwoSpeciesList();
     await pressButton('Delete list');

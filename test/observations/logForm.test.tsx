@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { router } from 'expo-router';
 
 import { createObservation, TEST_POSITION } from '../support/factories';
 import { createFakeLocation, TEST_TIME } from '../support/fakes/device';
@@ -128,7 +129,7 @@ describe('place', () => {
 
     await renderApp(FORM_URL, { adapters: { location: createFakeLocation({ getCurrentFix: async () => staleFix }) } });
 
-    expect(await screen.findByText(/position could not be found/)).toBeVisible();
+    expect(await screen.findByText(/location could not be found/)).toBeVisible();
   });
 
   it('keeps the chosen site when the fix arrives late', async () => {
@@ -193,6 +194,31 @@ describe('editing', () => {
     await pressButton('Save');
 
     expect(getRecords().observations).toMatchObject([{ observedOn: '2026-05-14', lat: null, count: null }]);
+  });
+
+  it('keeps the place when the current location cannot be found', async () => {
+    const observation = createObservation({ lat: null, lng: null, placeName: 'Sommarstugan' });
+    const location = createFakeLocation({
+      getCurrentFix: () => Promise.reject(new Error('Location services are off.')),
+    });
+    await renderApp(`/observations/${observation.id}`, { observations: [observation], adapters: { location } });
+
+    await userEvent.press(screen.getByRole('radio', { name: 'Here' }));
+
+    expect(await screen.findByText(/location could not be found/)).toBeVisible();
+    expect(screen.getByLabelText('Place name')).toHaveDisplayValue('Sommarstugan');
+  });
+
+  it('shows the discard question only after an open sheet has closed', async () => {
+    await openLocatedForm();
+    fireEvent.changeText(screen.getByLabelText('Note'), 'Singing');
+    await userEvent.press(screen.getByRole('radio', { name: 'A site' }));
+
+    act(() => router.back());
+
+    expect(screen.queryByText('Discard your changes?')).toBeNull();
+    await userEvent.press((await screen.findAllByRole('button', { name: /^Djurgården/ }))[0]);
+    expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
   });
 
   it('restores a deleted observation on undo', async () => {

@@ -1,7 +1,7 @@
-import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 
-import { createObservation } from '../support/factories';
-import { createFakeLocation } from '../support/fakes/device';
+import { createObservation, TEST_POSITION } from '../support/factories';
+import { createFakeLocation, TEST_TIME } from '../support/fakes/device';
 import { renderApp } from '../support/renderApp';
 
 const findGreatTitRow = () => screen.findByRole('button', { name: /^Talgoxe/ });
@@ -60,4 +60,23 @@ it('asks for a place without location permission', async () => {
   await screen.findByText(/no access to your location/);
 
   expect(screen.getByRole('button', { name: 'Show the birds' })).toBeDisabled();
+});
+
+it('stays on the setup when the fix arrives after the user has begun to choose', async () => {
+  let resolveFix;
+  const fix = new Promise((resolve) => (resolveFix = resolve));
+  await renderApp('/quick-log', { adapters: { location: createFakeLocation({ getCurrentFix: () => fix }) } });
+  await userEvent.press(screen.getByRole('radio', { name: 'Yesterday' }));
+
+  await act(async () => resolveFix({ ...TEST_POSITION, accuracyMeters: 5, timestamp: TEST_TIME.getTime() }));
+
+  expect(screen.getByRole('button', { name: 'Show the birds' })).toBeEnabled();
+});
+
+it('does not offer to remove the last bird of an observation with a note', async () => {
+  await renderApp('/quick-log', { observations: [createObservation({ observedOn: '2026-05-15', note: 'Singing' })] });
+
+  await findGreatTitRow();
+
+  expect(screen.queryByRole('button', { name: 'Remove one Talgoxe' })).toBeNull();
 });

@@ -38,6 +38,12 @@ it('ranks a prefix above a word prefix, and that above a substring', () => {
   expect(names.indexOf('spansk sparv')).toBeLessThan(names.indexOf('gulsparv'));
 });
 
+it('ranks a substring of the displayed name above one of a scientific name', () => {
+  const names = searchNames('mes');
+
+  expect(names.indexOf('lappmes')).toBeLessThan(names.indexOf('gråsparv'));
+});
+
 it('puts the locally likely species first within a rank', () => {
   const likelihoods = new Map([['poecile-montanus', 0.1]]);
 

@@ -19,6 +19,7 @@ export function createFakeSystem(): SystemAdapter {
     getLocales: jest.fn(() => [{ languageCode: 'en', decimalSeparator: '.' }]),
     useFontScale: jest.fn(() => 1),
     announceMessage: jest.fn(),
+    isScreenReaderEnabled: jest.fn(async () => false),
     playHaptic: jest.fn(),
     setColorScheme: jest.fn(),
     hideSplashScreen: jest.fn(),

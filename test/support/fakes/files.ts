@@ -6,5 +6,6 @@ export function createFakeFiles(content?: string | Uint8Array, name = 'birds.csv
   return {
     pickFile: jest.fn(async () => bytes && { name, byteCount: bytes.length, readBytes: async () => bytes }),
     shareCsv: jest.fn(async (_fileName: string, _text: string) => undefined),
+    deleteExportedFiles: jest.fn(),
   } satisfies FilesAdapter;
 }
