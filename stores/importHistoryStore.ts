@@ -2,12 +2,13 @@ import { createStore } from 'zustand';
 
 import { type CalendarDate, toCalendarDate } from '@/lib/dates';
 import type { Observation, ObservationInput } from '@/lib/observations/types';
+import { IMPORT_HISTORY_KEY } from '@/services/database/accountData';
+import type { SqlReader } from '@/services/database/Database';
 import { readStoredValue, writeStoredValue } from '@/services/database/storedValues';
 
 import type { StoreFactory } from './container';
 import { createRecordsStore } from './recordsStore';
 
-const STORAGE_KEY = 'imports';
 const MAX_IMPORT_COUNT = 5;
 
 export interface ImportRecord {
@@ -18,7 +19,7 @@ export interface ImportRecord {
 }
 
 interface ImportHistoryState {
-  /** Newest first. The history belongs to the device, so that a guest's import can still be undone after sign-in. */
+  /** The current user's imports, newest first. A guest's move to the account at sign-in. */
   imports: readonly ImportRecord[];
   loadImports(): Promise<void>;
   /** Saves all of `inputs` or none. */
@@ -42,20 +43,33 @@ export function selectLiveImports(
     .filter((record) => record.observationIds.length > 0);
 }
 
+async function readImports(reader: SqlReader, userId: string | null): Promise<ImportRecord[]> {
+  return (await readStoredValue<ImportRecord[]>(reader, userId, IMPORT_HISTORY_KEY)) ?? [];
+}
+
 export const createImportHistoryStore: StoreFactory<ImportHistoryState> = ({
   database,
   adapters: { system },
   resolve,
 }) =>
   createStore((set) => {
-    const getRecords = resolve(createRecordsStore).getState;
-    const readImports = async () => (await readStoredValue<ImportRecord[]>(database, null, STORAGE_KEY)) ?? [];
+    const recordsStore = resolve(createRecordsStore);
+    const getRecords = recordsStore.getState;
+    recordsStore.subscribe((state, previousState) => {
+      if (state.userId !== previousState.userId) set({ imports: [] });
+    });
+
+    function assertCurrentUser(userId: string | null): void {
+      if (getRecords().userId !== userId) throw new Error('The current userId changed during saveImport.');
+    }
 
     return {
       imports: [],
 
       async loadImports() {
-        set({ imports: await readImports() });
+        const { userId } = getRecords();
+        const imports = await readImports(database, userId);
+        if (getRecords().userId === userId) set({ imports });
       },
 
       async saveImport(fileName, inputs, onProgress) {
@@ -65,12 +79,16 @@ export const createImportHistoryStore: StoreFactory<ImportHistoryState> = ({
           importedOn: toCalendarDate(system.getCurrentTime()),
           observationIds: inputs.flatMap((input) => input.id ?? []),
         };
-        const imports = [record, ...selectLiveImports(await readImports(), getRecords().observations)].slice(
-          0,
-          MAX_IMPORT_COUNT,
-        );
+        const { userId } = getRecords();
         // The history is written first, so no saved import lacks its undo. After a failed save the entry is not live.
-        await database.runTransaction((transaction) => writeStoredValue(transaction, null, STORAGE_KEY, imports));
+        const imports = await database.runTransaction(async (transaction) => {
+          assertCurrentUser(userId);
+          const earlierImports = selectLiveImports(await readImports(transaction, userId), getRecords().observations);
+          const latestImports = [record, ...earlierImports].slice(0, MAX_IMPORT_COUNT);
+          await writeStoredValue(transaction, userId, IMPORT_HISTORY_KEY, latestImports);
+          return latestImports;
+        });
+        assertCurrentUser(userId);
         set({ imports });
         await getRecords().saveObservations(inputs, onProgress);
         return record;

@@ -10,6 +10,7 @@ import { useExport } from '@/hooks/useExport';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useSingleFlight } from '@/hooks/useSingleFlight';
 import type { ReportableObservation } from '@/lib/export/artportalenCsv';
+import { joinDetails } from '@/lib/formatting';
 
 interface PartRowProps {
   batch: readonly ReportableObservation[];
@@ -28,7 +29,7 @@ function PartRow({ batch, partNumber, partCount }: PartRowProps) {
     <Row
       title={t('transfer.export.part', { partNumber, partCount })}
       titleVariant="bodyStrong"
-      subtitle={first && last && `${count} · ${formatDateRange(first.observedOn, last.observedOn)}`}
+      subtitle={joinDetails(count, first && last && formatDateRange(first.observedOn, last.observedOn))}
       trailing={<Icon source={Share} color="primary" />}
       onPress={sharePart}
     />

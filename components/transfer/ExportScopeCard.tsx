@@ -11,10 +11,9 @@ import { FieldError } from '@/components/common/FieldError';
 import { IconTile } from '@/components/common/IconTile';
 import { MenuRow } from '@/components/common/MenuRow';
 import { Row } from '@/components/common/Row';
-import type { DateRange } from '@/hooks/useExport';
+import { useExportableLists } from '@/hooks/useExport';
 import { useFormatters } from '@/hooks/useFormatters';
-import { useCustomLists } from '@/hooks/useRecords';
-import type { CustomList } from '@/lib/lists/types';
+import type { DateRange } from '@/lib/export/scope';
 import { SPACING } from '@/theme';
 
 const RANGE_FIELDS = ['startDate', 'endDate'] as const;
@@ -22,44 +21,43 @@ const RANGE_FIELDS = ['startDate', 'endDate'] as const;
 interface ExportScopeCardProps {
   range: DateRange;
   /** When set, it replaces the range. */
-  list: CustomList | undefined;
+  listId: string | undefined;
   onChangeRange(range: DateRange): void;
   onChangeList(listId: string | undefined): void;
 }
 
-export function ExportScopeCard({ range, list, onChangeRange, onChangeList }: ExportScopeCardProps) {
+export function ExportScopeCard({ range, listId, onChangeRange, onChangeList }: ExportScopeCardProps) {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
-  const lists = useCustomLists();
+  const lists = useExportableLists();
+  const list = lists.find((entry) => entry.listId === listId);
   const [openField, setOpenField] = useState<keyof DateRange | null>(null);
   const labels = { startDate: t('transfer.export.from'), endDate: t('transfer.export.to') };
 
   return (
     <Card isFlush title={t('transfer.export.scope')}>
-      {lists.length > 0 && (
-        <View role="radiogroup" aria-label={t('transfer.export.scope')} style={styles.inset}>
-          <ChipGroup>
-            <Chip
-              role="radio"
-              label={t('transfer.export.dateRange')}
-              isSelected={!list}
-              onPress={() => onChangeList(undefined)}
-            />
-            <Chip
-              role="radio"
-              label={t('transfer.export.list')}
-              isSelected={Boolean(list)}
-              onPress={() => onChangeList((list ?? lists[0])?.id)}
-            />
-          </ChipGroup>
-        </View>
-      )}
+      <View role="radiogroup" aria-label={t('transfer.export.scope')} style={styles.inset}>
+        <ChipGroup>
+          <Chip
+            role="radio"
+            label={t('transfer.export.dateRange')}
+            isSelected={!list}
+            onPress={() => onChangeList(undefined)}
+          />
+          <Chip
+            role="radio"
+            label={t('transfer.export.list')}
+            isSelected={Boolean(list)}
+            onPress={() => onChangeList((list ?? lists[0])?.listId)}
+          />
+        </ChipGroup>
+      </View>
       {list ? (
         <MenuRow
           icon={ListChecks}
           title={t('transfer.export.list')}
-          value={list.id}
-          options={lists.map(({ id, name }) => ({ value: id, label: name }))}
+          value={list.listId}
+          options={lists.map((entry) => ({ value: entry.listId, label: entry.name }))}
           onChange={onChangeList}
         />
       ) : (

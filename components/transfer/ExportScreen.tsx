@@ -1,8 +1,10 @@
 import { useRouter } from 'expo-router';
+import CopyCheck from 'lucide-react-native/icons/copy-check';
 import FileInput from 'lucide-react-native/icons/file-input';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import Info from 'lucide-react-native/icons/info';
 import Leaf from 'lucide-react-native/icons/leaf';
+import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import Share from 'lucide-react-native/icons/share';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useState } from 'react';
@@ -11,21 +13,21 @@ import { useTranslation } from 'react-i18next';
 import { Banner } from '@/components/common/Banner';
 import { Button } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';
-import { CheckMark } from '@/components/common/CheckMark';
 import { EmptyState } from '@/components/common/EmptyState';
 import { IconTile } from '@/components/common/IconTile';
-import { Row } from '@/components/common/Row';
+import { Notice } from '@/components/common/Notice';
+import { RadioRow } from '@/components/common/RadioRow';
 import { Screen } from '@/components/common/Screen';
 import { Text } from '@/components/common/Text';
-import { type DateRange, useArtportalenBatches, useExport } from '@/hooks/useExport';
-import { useCustomLists, useLifeList, useObservations } from '@/hooks/useRecords';
+import { useArtportalenBatches, useExport } from '@/hooks/useExport';
+import { useLifeList, useObservations } from '@/hooks/useRecords';
 import { useSingleFlight } from '@/hooks/useSingleFlight';
 import { useToday } from '@/hooks/useToday';
+import type { DateRange } from '@/lib/export/scope';
 
 import { ExportPartsCard } from './ExportPartsCard';
 import { ExportScopeCard } from './ExportScopeCard';
 import { Figures } from './Figures';
-import { Notice } from './Notice';
 
 const FORMATS = [
   ['csv', FileSpreadsheet],
@@ -39,14 +41,12 @@ function FormatCard({ value, onChange }: { value: ExportFormat; onChange(format:
   return (
     <Card isFlush role="radiogroup" aria-label={t('transfer.export.format')}>
       {FORMATS.map(([format, icon]) => (
-        <Row
+        <RadioRow
           key={format}
-          role="radio"
-          aria-checked={format === value}
+          isChecked={format === value}
           title={t(`transfer.export.${format}.title`)}
           subtitle={t(`transfer.export.${format}.hint`)}
           leading={<IconTile icon={icon} />}
-          trailing={<CheckMark isChecked={format === value} size={24} />}
           onPress={() => onChange(format)}
         />
       ))}
@@ -78,8 +78,7 @@ function ExportForm() {
   const [format, setFormat] = useState<ExportFormat>('csv');
   const [range, setRange] = useState<DateRange>({ startDate: `${today.slice(0, 7)}-01`, endDate: today });
   const [listId, setListId] = useState<string>();
-  const list = useCustomLists().find(({ id }) => id === listId);
-  const { batches, omittedCount } = useArtportalenBatches(range, list);
+  const { batches, omittedCount } = useArtportalenBatches(range, listId);
   const { shareAllObservations, shareArtportalenBatch } = useExport();
 
   const [firstBatch = []] = batches;
@@ -105,7 +104,7 @@ function ExportForm() {
         <CsvSummaryCard />
       ) : (
         <>
-          <ExportScopeCard range={range} list={list} onChangeRange={setRange} onChangeList={setListId} />
+          <ExportScopeCard range={range} listId={listId} onChangeRange={setRange} onChangeList={setListId} />
           {batches.length === 0 && <Banner icon={Info} message={t('transfer.export.noMatch')} />}
           {omittedCount > 0 && (
             <Banner
@@ -117,6 +116,8 @@ function ExportForm() {
           {batches.length > 1 && <ExportPartsCard batches={batches} />}
           <Card title={t('transfer.export.stepsTitle')}>
             <Text variant="secondary">{t('transfer.export.steps')}</Text>
+            <Notice icon={CopyCheck} message={t('transfer.export.importedRows')} />
+            <Notice icon={LocateFixed} message={t('transfer.export.accuracy')} />
           </Card>
         </>
       )}

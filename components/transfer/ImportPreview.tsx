@@ -2,6 +2,7 @@ import CopyCheck from 'lucide-react-native/icons/copy-check';
 import FileInput from 'lucide-react-native/icons/file-input';
 import History from 'lucide-react-native/icons/history';
 import Info from 'lucide-react-native/icons/info';
+import ListChecks from 'lucide-react-native/icons/list-checks';
 import Lock from 'lucide-react-native/icons/lock';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useEffect } from 'react';
@@ -11,6 +12,8 @@ import { StyleSheet } from 'react-native';
 import { Banner } from '@/components/common/Banner';
 import { Button } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';
+import { DiscardGuard } from '@/components/common/DiscardGuard';
+import { Notice } from '@/components/common/Notice';
 import { Screen } from '@/components/common/Screen';
 import { Text } from '@/components/common/Text';
 import { useAdapters } from '@/hooks/useContainer';
@@ -20,7 +23,6 @@ import { SPACING } from '@/theme';
 
 import { Figures } from './Figures';
 import { NewSpeciesCard } from './NewSpeciesCard';
-import { Notice } from './Notice';
 import { SkippedRowsCard } from './SkippedRowsCard';
 import { SpeciesQuestionCard } from './SpeciesQuestionCard';
 
@@ -58,6 +60,9 @@ function SummaryCard({ fileName, parsedFile, plan }: Pick<ImportPreviewProps, 'f
       />
       {plan.duplicateCount > 0 && (
         <Notice icon={CopyCheck} message={t('transfer.preview.duplicates', { count: plan.duplicateCount })} />
+      )}
+      {plan.redundantTickCount > 0 && (
+        <Notice icon={ListChecks} message={t('transfer.preview.redundantTicks', { count: plan.redundantTickCount })} />
       )}
       {plan.pastTickCount > 0 && (
         <Notice icon={History} message={t('transfer.preview.pastTicks', { count: plan.pastTickCount })} />
@@ -127,6 +132,7 @@ export function ImportPreview({
       {!hasNothingToAdd && (
         <Button label={t('transfer.import.chooseOtherFile')} variant="plain" onPress={onChooseFile} />
       )}
+      <DiscardGuard hasChanges={!hasNothingToAdd} isFinished={false} />
     </Screen>
   );
 }

@@ -1,3 +1,4 @@
+import { usePreventRemove } from 'expo-router/react-navigation';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
@@ -25,6 +26,8 @@ export function ImportProgress({
   const title = t(`transfer.progress.${name}`);
   const percent = Math.round(fraction * 100);
   useEffect(() => system.announceMessage(title), [system, title]);
+  // The transaction cannot be cancelled, and leaving the screen would suggest that it was.
+  usePreventRemove(name === 'saving', () => system.announceMessage(title));
   return (
     <Screen title={t('transfer.import.title')}>
       <EmptyState speciesId="hirundo-rustica" title={title} message={fileName} />

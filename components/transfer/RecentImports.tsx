@@ -6,6 +6,7 @@ import { Card } from '@/components/common/Card';
 import { Row } from '@/components/common/Row';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useLiveImports } from '@/hooks/useImportHistory';
+import { joinDetails } from '@/lib/formatting';
 import type { ImportRecord } from '@/stores/importHistoryStore';
 
 import { UndoImportDialog } from './UndoImportDialog';
@@ -19,7 +20,10 @@ function ImportRow({ record }: { record: ImportRecord }) {
       <Row
         title={record.fileName}
         titleVariant="bodyStrong"
-        subtitle={`${formatRelativeDate(record.importedOn)} · ${t('common.observationCount', { count: record.observationIds.length })}`}
+        subtitle={joinDetails(
+          formatRelativeDate(record.importedOn),
+          t('common.observationCount', { count: record.observationIds.length }),
+        )}
         action={
           <Button
             label={t('common.undo')}

@@ -8,6 +8,8 @@ import { Row } from '@/components/common/Row';
 import { Sheet } from '@/components/common/Sheet';
 import { Text } from '@/components/common/Text';
 import { useFormatters } from '@/hooks/useFormatters';
+import { groupItems } from '@/lib/collections';
+import { joinDetails } from '@/lib/formatting';
 import type { SkippedRow, SkipReason } from '@/lib/import/types';
 import { SPACING } from '@/theme';
 
@@ -20,12 +22,7 @@ function shortenText(text: string): string {
 }
 
 function groupByReason(rows: readonly SkippedRow[]): [SkipReason, SkippedRow[]][] {
-  const groups = new Map<SkipReason, SkippedRow[]>();
-  for (const row of rows) {
-    const group = groups.get(row.reason) ?? [];
-    group.push(row);
-    groups.set(row.reason, group);
-  }
+  const groups = groupItems(rows, (row) => row.reason);
   return [...groups].sort(([, firstRows], [, secondRows]) => secondRows.length - firstRows.length);
 }
 
@@ -61,7 +58,7 @@ function ReasonRow({ reason, rows }: { reason: SkipReason; rows: readonly Skippe
               isCard
               title={shortenText(item.name) || t('transfer.skipped.unnamed')}
               titleVariant="bodyStrong"
-              subtitle={[item.sheetName, shortenText(item.value ?? '')].filter(Boolean).join(' · ')}
+              subtitle={joinDetails(item.sheetName, shortenText(item.value ?? ''))}
               value={t('transfer.skipped.row', { rowNumber: item.rowNumber })}
             />
           )}

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Card } from '@/components/common/Card';
 import { CheckMark } from '@/components/common/CheckMark';
-import { Row } from '@/components/common/Row';
+import { RadioRow } from '@/components/common/RadioRow';
 import { Text } from '@/components/common/Text';
 import { SpeciesRow } from '@/components/species/SpeciesRow';
 import type { SpeciesQuestion } from '@/lib/import/planImport';
@@ -19,13 +19,6 @@ interface SpeciesQuestionCardProps {
 export function SpeciesQuestionCard({ question, answer, onAnswer }: SpeciesQuestionCardProps) {
   const { t } = useTranslation();
   const title = t('transfer.question.title', { name: question.name });
-  const getRadioProps = (value: string | null) =>
-    ({
-      role: 'radio',
-      'aria-checked': answer === value,
-      trailing: <CheckMark isChecked={answer === value} size={24} />,
-      onPress: () => onAnswer(value),
-    }) as const;
   return (
     <Card isFlush title={title}>
       <Text variant="secondary" style={styles.message}>
@@ -33,13 +26,21 @@ export function SpeciesQuestionCard({ question, answer, onAnswer }: SpeciesQuest
       </Text>
       <View role="radiogroup" aria-label={title}>
         {question.speciesIds.map((speciesId) => (
-          <SpeciesRow key={speciesId} speciesId={speciesId} isCard={false} {...getRadioProps(speciesId)} />
+          <SpeciesRow
+            key={speciesId}
+            speciesId={speciesId}
+            isCard={false}
+            role="radio"
+            aria-checked={answer === speciesId}
+            trailing={<CheckMark isChecked={answer === speciesId} size={24} />}
+            onPress={() => onAnswer(speciesId)}
+          />
         ))}
-        <Row
+        <RadioRow
           title={t('transfer.question.skip')}
-          titleVariant="bodyStrong"
           subtitle={t('transfer.question.skipHint')}
-          {...getRadioProps(null)}
+          isChecked={answer === null}
+          onPress={() => onAnswer(null)}
         />
       </View>
     </Card>

@@ -17,4 +17,7 @@ export const devFilesAdapter: FilesAdapter = {
     link.click();
     URL.revokeObjectURL(link.href);
   },
+
+  // A download leaves no copy in the app's storage.
+  deleteExportedFiles: () => undefined,
 };

@@ -8,10 +8,10 @@ import { capitalizeText, compareStrings } from '@/lib/text';
 import { type CsvCell, type DecimalSeparator, formatCsv } from './csv';
 import type { SpeciesNames } from './observationsCsv';
 
-export const ARTPORTALEN_MAX_ROW_COUNT = 2000;
+const MAX_ROW_COUNT = 2000;
 const MAX_LOCALITY_LENGTH = 75;
-/** The app does not record a position's accuracy, and Artportalen requires one for a new locality. */
-const ACCURACY = '100 m';
+/** Artportalen requires an accuracy for a new locality. The app records none, so it follows from the position's origin. */
+const ACCURACY_METERS = { point: 100, site: 1000, town: 5000 };
 
 /** The columns of Artportalen's import template, version 4.17. */
 // prettier-ignore
@@ -23,6 +23,12 @@ const COLUMNS = [
   'Beskrivning artbestämning', 'Bekräftad av', 'Bekräftad av (fritext)', 'Bekräftelseår', 'Länk till BOLD/GenBank',
   'Dölj fyndet t.o.m.', ...Array<'Med-observatör'>(10).fill('Med-observatör'), 'Externid', 'Ej funnen',
 ] as const;
+
+export interface ArtportalenCatalog {
+  findSpecies(speciesId: string): SpeciesNames | undefined;
+  sites: readonly Coordinates[];
+  towns: readonly Coordinates[];
+}
 
 export type ReportableObservation = Observation & { observedOn: CalendarDate };
 
@@ -36,8 +42,8 @@ export function batchForArtportalen(observations: readonly Observation[]): Repor
   const reportable = observations
     .filter(isReportable)
     .sort((first, second) => compareStrings(first.observedOn, second.observedOn));
-  return Array.from({ length: Math.ceil(reportable.length / ARTPORTALEN_MAX_ROW_COUNT) }, (_, batchIndex) =>
-    reportable.slice(batchIndex * ARTPORTALEN_MAX_ROW_COUNT, (batchIndex + 1) * ARTPORTALEN_MAX_ROW_COUNT),
+  return Array.from({ length: Math.ceil(reportable.length / MAX_ROW_COUNT) }, (_, batchIndex) =>
+    reportable.slice(batchIndex * MAX_ROW_COUNT, (batchIndex + 1) * MAX_ROW_COUNT),
   );
 }
 
@@ -46,22 +52,32 @@ function formatSingleLine(text: string): string {
   return text.replace(/\s+/g, ' ').trim();
 }
 
-function formatPosition({ lat, lng }: Coordinates) {
+/** Returns a function that gives a position's accuracy. A chosen site or town has exactly the catalogue's coordinates. */
+function createAccuracyLookup({ sites, towns }: ArtportalenCatalog): (position: Coordinates) => number {
+  const createKey = ({ lat, lng }: Coordinates) => `${lat},${lng}`;
+  const accuracyByKey = new Map([
+    ...sites.map((site) => [createKey(site), ACCURACY_METERS.site] as const),
+    ...towns.map((town) => [createKey(town), ACCURACY_METERS.town] as const),
+  ]);
+  return (position) => accuracyByKey.get(createKey(position)) ?? ACCURACY_METERS.point;
+}
+
+function formatPosition({ lat, lng }: Coordinates, accuracyMeters: number) {
   const { x, y } = SWEREF_99_TM.forward({ x: lng, y: lat });
-  return { Ost: Math.round(x), Nord: Math.round(y), Noggrannhet: ACCURACY };
+  return { Ost: Math.round(x), Nord: Math.round(y), Noggrannhet: `${accuracyMeters} m` };
 }
 
 export function formatArtportalenCsv(
   batch: readonly ReportableObservation[],
-  speciesById: ReadonlyMap<string, SpeciesNames>,
+  catalog: ArtportalenCatalog,
   decimalSeparator: DecimalSeparator,
 ): string {
+  const getAccuracyMeters = createAccuracyLookup(catalog);
   const rows = batch.map((observation) => {
+    const swedishName = catalog.findSpecies(observation.speciesId)?.swedishName ?? observation.speciesId;
     // Of "tamduva / klippduva", Artportalen knows the first name.
-    const [speciesName = ''] = (speciesById.get(observation.speciesId)?.swedishName ?? observation.speciesId).split(
-      ' / ',
-    );
-    const position = hasCoordinates(observation) ? formatPosition(observation) : null;
+    const [speciesName = ''] = swedishName.split(' / ');
+    const position = hasCoordinates(observation) ? formatPosition(observation, getAccuracyMeters(observation)) : null;
     const locality = formatSingleLine(observation.placeName) || `N ${position?.Nord} O ${position?.Ost}`;
     const cells: Partial<Record<(typeof COLUMNS)[number], CsvCell>> = {
       Artnamn: capitalizeText(speciesName),

@@ -8,7 +8,7 @@ const FORMULA_PATTERN = /^['\s]*[=+\-@]|^'*[\t\r]/;
 const BYTE_ORDER_MARK = '\uFEFF';
 
 /** Prefixes an apostrophe to text that a spreadsheet would evaluate. */
-export function escapeFormula(text: string): string {
+function escapeFormula(text: string): string {
   return FORMULA_PATTERN.test(text) ? `'${text}` : text;
 }
 

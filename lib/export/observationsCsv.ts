@@ -20,11 +20,11 @@ const HEADERS: Record<Language, string[]> = {
 
 export function formatObservationsCsv(
   observations: readonly Observation[],
-  speciesById: ReadonlyMap<string, SpeciesNames>,
+  findSpecies: (speciesId: string) => SpeciesNames | undefined,
   { language, decimalSeparator }: { language: Language; decimalSeparator: DecimalSeparator },
 ): string {
   const rows = observations.map((observation) => {
-    const species = speciesById.get(observation.speciesId);
+    const species = findSpecies(observation.speciesId);
     return [
       species?.swedishName ?? null,
       species?.englishName ?? null,

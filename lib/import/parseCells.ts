@@ -17,7 +17,7 @@ export function isFalse(text: string): boolean {
 }
 
 /** Returns null for an unknown count and NaN for text that is no whole number. */
-export function parseCount(text: string): number | null {
+export function parseCountCell(text: string): number | null {
   if (!clearPlaceholder(text) || UNKNOWN_COUNT_PATTERN.test(text)) return null;
   const digits = text
     .replace(/\s/g, '')

@@ -1,12 +1,14 @@
 import speciesCatalog from '@/assets/catalog/species.json';
 import taxonIndex from '@/assets/catalog/taxon-index.json';
 import type { Species } from '@/lib/catalog/types';
-import { toCalendarDate } from '@/lib/dates';
 
 import { convertSheets } from './convertSheets';
 import { readSheets } from './readSheets';
 import { createSpeciesMatcher } from './speciesMatcher';
 import type { ParsedObservationFile, ParseOptions } from './types';
+
+/** Replaces an absent `options.today`, so that the result never depends on the clock. */
+const DEFAULT_LATEST_DATE = '2049-12-31';
 
 /**
  * Reads an Artportalen, eBird or Blåhake export, a spreadsheet or a list of species names.
@@ -21,5 +23,5 @@ export async function parseObservationFile(
 ): Promise<ParsedObservationFile> {
   const sheets = await readSheets(bytes, fileName);
   const matchSpecies = createSpeciesMatcher(speciesCatalog as Species[], taxonIndex);
-  return convertSheets(sheets, matchSpecies, { ...options, today: options.today ?? toCalendarDate(new Date()) });
+  return convertSheets(sheets, matchSpecies, { ...options, today: options.today ?? DEFAULT_LATEST_DATE });
 }

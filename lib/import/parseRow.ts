@@ -4,7 +4,7 @@ import { unescapeFormula } from '@/lib/export/csv';
 import { validateCount, validateNote, validateObservedOn, validatePlaceName } from '@/lib/observations/validation';
 
 import type { Field, Header } from './findHeader';
-import { clearPlaceholder, isFalse, isTrue, parseCount } from './parseCells';
+import { clearPlaceholder, isFalse, isTrue, parseCountCell } from './parseCells';
 import { parseCoordinates, parsePosition, parseUnorderedCoordinates } from './parseCoordinates';
 import { parseDate } from './parseDate';
 import { isInSweden } from './swedishGeography';
@@ -101,7 +101,7 @@ export function parseRow(
   const dateError = dateText ? validateObservedOn(observedOn ?? '', today) : null;
   if (dateError) return { reason: dateError, value: dateText };
 
-  const count = parseCount(row.get('count'));
+  const count = parseCountCell(row.get('count'));
   if (count !== null && validateCount(count)) {
     return { reason: count > 0 ? 'countTooLarge' : 'countInvalid', value: row.get('count') };
   }

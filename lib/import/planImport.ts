@@ -19,6 +19,8 @@ export interface ImportPlan {
   pastTickCount: number;
   /** Rows that the user already has. */
   duplicateCount: number;
+  /** Rows with only a species, which is already ticked or is ticked by another row. */
+  redundantTickCount: number;
   skippedRows: SkippedRow[];
   questions: SpeciesQuestion[];
 }
@@ -50,9 +52,28 @@ function removeDuplicates(
   });
 }
 
+function hasOnlySpecies({ observedOn, lat, placeName, count, note }: ObservationValues): boolean {
+  return observedOn === null && lat === null && placeName === '' && count === null && note === '';
+}
+
+/** Removes the rows with only a species that add no tick. As past ticks, they would precede the species' first date. */
+function removeRedundantTicks(
+  rows: readonly ImportedObservation[],
+  existingSpeciesIds: ReadonlySet<string>,
+): ImportedObservation[] {
+  const tickedSpeciesIds = new Set(existingSpeciesIds);
+  for (const row of rows) if (!hasOnlySpecies(row)) tickedSpeciesIds.add(row.speciesId);
+  return rows.filter((row) => {
+    if (!hasOnlySpecies(row)) return true;
+    const isNewTick = !tickedSpeciesIds.has(row.speciesId);
+    tickedSpeciesIds.add(row.speciesId);
+    return isNewTick;
+  });
+}
+
 /** Decides what importing `file` would add to the `existing` observations. */
 export function planImport(
-  file: Pick<ParsedObservationFile, 'observations' | 'skippedRows'>,
+  file: Pick<ParsedObservationFile, 'source' | 'observations' | 'skippedRows'>,
   existing: readonly Observation[],
   answers: SpeciesAnswers = {},
 ): ImportPlan {
@@ -75,13 +96,16 @@ export function planImport(
     else skippedRows.push(skippedRow);
   }
 
-  const observations = removeDuplicates(rows, existing);
+  const newRows = removeDuplicates(rows, existing);
   const tickedSpeciesIds = new Set(existing.map((observation) => observation.speciesId));
+  // A backup is restored record for record.
+  const observations = file.source === 'blahake' ? newRows : removeRedundantTicks(newRows, tickedSpeciesIds);
   return {
     observations,
     newSpeciesIds: [...new Set(observations.map((row) => row.speciesId))].filter((id) => !tickedSpeciesIds.has(id)),
     pastTickCount: observations.filter((row) => row.observedOn === null).length,
-    duplicateCount: rows.length - observations.length,
+    duplicateCount: rows.length - newRows.length,
+    redundantTickCount: newRows.length - observations.length,
     skippedRows,
     questions: [...questions.values()],
   };

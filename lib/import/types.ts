@@ -74,7 +74,7 @@ export interface ParsedObservationFile {
 export interface ParseOptions {
   /** The user's answer to an `ambiguousDateOrder` error. */
   dateOrder?: DateOrder;
-  /** `YYYY-MM-DD`; later dates are skipped. Defaults to the device's date. */
+  /** `YYYY-MM-DD`; later dates are skipped, and a two-digit year is not after it. Defaults to 2049-12-31. */
   today?: string;
   /** Called with 0 to 1 between batches of rows. It is awaited, so that the caller can let the UI render. */
   onProgress?: (fraction: number) => void | Promise<void>;

@@ -3,9 +3,13 @@ import { getOwnerKey } from './ownerKey';
 import { IS_LIVE, IS_PENDING, LAST_FINAL_UPDATED_AT } from './records';
 import { RECORD_TABLE_NAMES } from './recordTables';
 
+/** The stored value that lists a user's latest imports. */
+export const IMPORT_HISTORY_KEY = 'imports';
+
 /**
- * Moves the guest's records to `userId`. Imported records have deterministic ids, so the account can already have a
- * row with the same id. An unedited guest copy then yields to a live row. Otherwise the guest's row is the later edit.
+ * Moves the guest's records and import history to `userId`. Imported records have deterministic ids, so the account
+ * can already have a row with the same id. An unedited guest copy then yields to a live row. Otherwise the guest's row
+ * is the later edit.
  */
 export async function adoptGuestRecords(transaction: SqlConnection, userId: string): Promise<void> {
   const parameters = [getOwnerKey(null), userId];
@@ -23,6 +27,10 @@ export async function adoptGuestRecords(transaction: SqlConnection, userId: stri
     );
     await transaction.run(`UPDATE OR REPLACE ${tableName} SET owner_key = ?2 WHERE owner_key = ?1`, parameters);
   }
+  await transaction.run('UPDATE OR REPLACE stored_values SET owner_key = ?2 WHERE owner_key = ?1 AND key = ?3', [
+    ...parameters,
+    IMPORT_HISTORY_KEY,
+  ]);
 }
 
 /** Removes every record and stored value of `userId`. */

@@ -1,15 +1,16 @@
 import Papa from 'papaparse';
 
-import speciesCatalog from '@/assets/catalog/species.json';
 import { batchForArtportalen, formatArtportalenCsv } from '@/lib/export/artportalenCsv';
 import type { Observation } from '@/lib/observations/types';
+import { createSitePlace, createTownPlace } from '@/lib/places/placeNames';
+import { findSpecies, getAllSites, getAllTowns } from '@/services/catalog';
 
 import { createStoredObservation } from '../import/support';
 
-const speciesById = new Map(speciesCatalog.map((species) => [species.id, species]));
+const CATALOG = { findSpecies, sites: getAllSites(), towns: getAllTowns() };
 
 function exportRow(fields: Partial<Observation>) {
-  const text = formatArtportalenCsv(batchForArtportalen([createStoredObservation(fields)]).flat(), speciesById, ',');
+  const text = formatArtportalenCsv(batchForArtportalen([createStoredObservation(fields)]).flat(), CATALOG, ',');
   const [header = [], cells = []] = Papa.parse<string[]>(text, { delimiter: ';' }).data;
   return Object.fromEntries(header.map((column, index) => [column, cells[index]]));
 }
@@ -26,6 +27,13 @@ describe('Artportalen export', () => {
       Startdatum: '2024-05-03',
       Slutdatum: '2024-05-03',
     });
+  });
+
+  it.each([
+    ['site', createSitePlace(CATALOG.sites[0]), '1000 m'],
+    ['town', createTownPlace(CATALOG.towns[0]), '5000 m'],
+  ])('states a coarser accuracy for the centre of a %s', (_, place, expectedAccuracy) => {
+    expect(exportRow(place).Noggrannhet).toBe(expectedAccuracy);
   });
 
   it('puts the note in the private comment, on one line', () => {

@@ -55,6 +55,20 @@ describe('export screen', () => {
     expect(getSharedRows()).toEqual([expect.stringMatching(/^Trana,/)]);
   });
 
+  it.each([
+    [/2025/, 'Export 1 observation'],
+    [/^Life list/, 'Export 3 observations'],
+  ])('exports the built-in list %s for Artportalen', async (listName, expectedLabel) => {
+    await openExport({ observations: [...OBSERVATIONS, createObservation({ observedOn: '2025-12-31' })] });
+    await pressRadio(/^For Artportalen/);
+    await pressRadio('List');
+
+    await pressButton(/^List/);
+    await pressRadio(listName);
+
+    expect(await screen.findByRole('button', { name: expectedLabel })).toBeOnTheScreen();
+  });
+
   it('offers more than 2,000 rows in parts', async () => {
     const { getSharedRows } = await openExport({
       observations: Array.from({ length: 2003 }, () => createObservation()),

@@ -1,34 +1,33 @@
 import fc from 'fast-check';
 
-import speciesCatalog from '@/assets/catalog/species.json';
 import { formatObservationsCsv } from '@/lib/export/observationsCsv';
 import type { Observation } from '@/lib/observations/types';
+import { findSpecies, getAllSpecies } from '@/services/catalog';
 
 import { createStoredObservation, parseText, TODAY } from '../import/support';
 
-const speciesById = new Map(speciesCatalog.map((species) => [species.id, species]));
 const SWEDISH = { language: 'sv', decimalSeparator: ',' } as const;
 const ENGLISH = { language: 'en', decimalSeparator: '.' } as const;
 
 describe('formatObservationsCsv', () => {
   it('uses semicolons and decimal commas for a Swedish locale', () => {
-    expect(formatObservationsCsv([createStoredObservation({ lng: -3.7 })], speciesById, SWEDISH)).toContain(
+    expect(formatObservationsCsv([createStoredObservation({ lng: -3.7 })], findSpecies, SWEDISH)).toContain(
       '\r\ntalgoxe;Great Tit;Parus major;2024-05-03;2;Djurgården;59,3265;-3,7;',
     );
   });
 
   it('uses commas and decimal points for an English locale', () => {
-    expect(formatObservationsCsv([createStoredObservation()], speciesById, ENGLISH)).toContain(
+    expect(formatObservationsCsv([createStoredObservation()], findSpecies, ENGLISH)).toContain(
       ',2,Djurgården,59.3265,18.1152,',
     );
   });
 
   it('starts with the byte-order mark by which Excel recognizes UTF-8', () => {
-    expect(formatObservationsCsv([], speciesById, SWEDISH)).toMatch(/^\uFEFFSvenskt namn;/);
+    expect(formatObservationsCsv([], findSpecies, SWEDISH)).toMatch(/^\uFEFFSvenskt namn;/);
   });
 
   it.each(['=1+1', '+46', '-5 grader', '@hemma'])('keeps the note %j from being evaluated', (note) => {
-    expect(formatObservationsCsv([createStoredObservation({ note })], speciesById, ENGLISH)).toContain(`,'${note},`);
+    expect(formatObservationsCsv([createStoredObservation({ note })], findSpecies, ENGLISH)).toContain(`,'${note},`);
   });
 
   it('returns the same records, unshared, when the export is imported', async () => {
@@ -45,7 +44,7 @@ describe('formatObservationsCsv', () => {
     const positionArbitrary = fc.option(fc.record({ lat: createAxisArbitrary(90), lng: createAxisArbitrary(180) }));
     const fieldsArbitrary = fc.record({
       id: fc.uuid({ version: 4 }),
-      speciesId: fc.constantFrom(...speciesById.keys()),
+      speciesId: fc.constantFrom(...getAllSpecies().map(({ id }) => id)),
       observedOn: fc.option(timestampArbitrary.map((timestamp) => timestamp.slice(0, 10))),
       siteId: fc.constantFrom(null, 'ottenby'),
       placeName: textArbitrary,
@@ -64,7 +63,7 @@ describe('formatObservationsCsv', () => {
 
     await fc.assert(
       fc.asyncProperty(observationsArbitrary, fc.constantFrom(SWEDISH, ENGLISH), async (observations, locale) => {
-        const file = await parseText(formatObservationsCsv(observations, speciesById, locale));
+        const file = await parseText(formatObservationsCsv(observations, findSpecies, locale));
 
         expect(file.observations.map(createStoredObservation)).toEqual(
           observations.map((row) => ({ ...row, isShared: false })),

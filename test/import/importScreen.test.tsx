@@ -1,6 +1,8 @@
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { router } from 'expo-router';
 
 import { MAX_FILE_BYTES } from '@/lib/import/limits';
+import { createRecordsStore } from '@/stores/recordsStore';
 
 import { createFakeFiles } from '../support/fakes/files';
 import { renderApp } from '../support/renderApp';
@@ -131,5 +133,52 @@ describe('import screen', () => {
 
     expect(await screen.findByText(/larger than 50 MB/)).toBeOnTheScreen();
     expect(readBytes).not.toHaveBeenCalled();
+  });
+
+  it('skips a date after today', async () => {
+    await chooseFile('Art;Datum\nTalgoxe;2026-05-16');
+
+    expect(await screen.findByText('Date in the future')).toBeOnTheScreen();
+  });
+});
+
+describe('leaving the import screen', () => {
+  async function previewFromProfile() {
+    const app = await renderApp('/profile', { adapters: { files: createFakeFiles('Trana') } });
+    act(() => router.push('/import'));
+    await pressButton('Choose a file');
+    await screen.findByRole('button', { name: 'Import 1 observation' });
+    return app;
+  }
+
+  it('asks before the preview is discarded', async () => {
+    const { getPathname } = await previewFromProfile();
+
+    await pressButton('Back');
+    expect(getPathname()).toBe('/import');
+    await pressButton('Discard');
+
+    await waitFor(() => expect(getPathname()).toBe('/profile'));
+  });
+
+  it('is blocked while the observations are saved', async () => {
+    const { container, getPathname } = await previewFromProfile();
+    act(() => container.resolve(createRecordsStore).setState({ saveObservations: () => new Promise(() => undefined) }));
+    await pressButton('Import 1 observation');
+    await screen.findByRole('progressbar', { name: 'Saving your observations' });
+
+    await pressButton('Back');
+
+    expect(getPathname()).toBe('/import');
+  });
+
+  it('needs no confirmation after the import', async () => {
+    const { getPathname } = await previewFromProfile();
+    await pressButton('Import 1 observation');
+    await screen.findByText('1 observation imported');
+
+    await pressButton('Back');
+
+    expect(getPathname()).toBe('/profile');
   });
 });

@@ -63,4 +63,32 @@ describe('planImport', () => {
 
     expect(planImport(file, [existing])).toMatchObject({ questions: [], observations: [], duplicateCount: 1 });
   });
+
+  it('adds no past tick for a species that is already logged', async () => {
+    const plan = planImport(await parseText('Talgoxe\nTrana'), [createStoredObservation()]);
+
+    expect(plan).toMatchObject({ observations: [{ speciesId: 'grus-grus' }], redundantTickCount: 1 });
+  });
+
+  it('adds no past tick for a species that has a dated row later in the file', async () => {
+    const plan = planImport(await parseText(`${HEADER}Talgoxe;;;\n${GREAT_TIT_ROW}`), []);
+
+    expect(plan).toMatchObject({ observations: [{ observedOn: '2024-05-03' }], redundantTickCount: 1 });
+  });
+
+  it('adds one past tick for a repeated name', async () => {
+    expect(planImport(await parseText('Trana\nTrana'), []).observations).toHaveLength(1);
+  });
+
+  it('keeps an undated row that has a place', async () => {
+    const plan = planImport(await parseText(`${HEADER}Talgoxe;;;Ottenby`), [createStoredObservation()]);
+
+    expect(plan.observations).toMatchObject([{ observedOn: null, placeName: 'Ottenby' }]);
+  });
+
+  it('restores a past tick from a backup beside a dated observation', async () => {
+    const file = { ...(await parseText('Talgoxe')), source: 'blahake' as const };
+
+    expect(planImport(file, [createStoredObservation()]).observations).toHaveLength(1);
+  });
 });

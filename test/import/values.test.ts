@@ -1,5 +1,6 @@
 import sites from '@/assets/catalog/sites.json';
 import { getDistanceKm, hasCoordinates } from '@/lib/geography';
+import { parseObservationFile } from '@/lib/import/parseObservationFile';
 import { isInSweden } from '@/lib/import/swedishGeography';
 
 import { parseText } from './support';
@@ -36,6 +37,18 @@ describe('dates', () => {
     ['1899-12-31', 'dateTooEarly'],
   ])('skips %j as %s', async (value, reason) => {
     expect((await parseColumns('Datum', value)).skippedRows).toMatchObject([{ reason, value }]);
+  });
+
+  it('gives the same result whatever the clock says', async () => {
+    const parseAt = (now: string) => {
+      jest.useFakeTimers({ now: new Date(now) });
+      return parseObservationFile(Buffer.from('Art;Datum\nTalgoxe;2024-05-03\nTrana;3 maj 24'), 'birds.csv');
+    };
+
+    const results = [await parseAt('2001-01-01'), await parseAt('2030-01-01')];
+    jest.useRealTimers();
+
+    expect(results[0]).toEqual(results[1]);
   });
 
   it('names the row and value when the order is ambiguous', async () => {
