@@ -65,7 +65,7 @@ test('a call over 10 s shows the retry banner and keeps the cache', async ({ ope
   await page.getByRole('button', { name: 'Radius: 25 km' }).click();
   await page.getByRole('radio', { name: '50 km' }).click();
 
-  await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible({ timeout: 40_000 });
+  await expect(page.getByRole('button', { name: 'Try again' })).toBeVisible({ timeout: 40_000 });
   await expect(page.getByRole('button', { name: /Koltrast/ })).toBeAttached();
 });
 

@@ -1,13 +1,11 @@
 import { useMemo } from 'react';
 
 import type { SearchArea } from '@/lib/explore/types';
+import { isApproximateAccuracy } from '@/lib/geography';
 import { createExploreStore } from '@/stores/exploreStore';
 import { createLocationStore } from '@/stores/locationStore';
 
 import { useAppStore } from './useContainer';
-
-/** A fix with a larger error comes from the system's "approximate location" permission. */
-const MAX_PRECISE_ACCURACY_METERS = 1000;
 
 /** The state and actions of the Explore tab, with the area that it searches. `area` is null until there is a centre. */
 export function useExploreArea() {
@@ -16,5 +14,5 @@ export function useExploreArea() {
   const { chosenPlace, devicePosition, radiusKm } = state.preferences;
   const centre = chosenPlace ?? devicePosition;
   const area = useMemo((): SearchArea | null => centre && { centre, radiusKm }, [centre, radiusKm]);
-  return { ...state, area, isApproximate: accuracyMeters > MAX_PRECISE_ACCURACY_METERS };
+  return { ...state, area, isApproximate: isApproximateAccuracy(accuracyMeters) };
 }

@@ -23,6 +23,7 @@ export interface Feed {
 export function useFeed(store: StoreApi<FeedState>, area: SearchArea | null): Feed {
   const { snapshot, status, loadFeed } = useStore(store);
   const isOnline = useAppStore(createConnectivityStore, (state) => state.isOnline);
+  const today = useToday();
 
   useEffect(() => {
     if (area && isOnline) void loadFeed(area);
@@ -30,7 +31,7 @@ export function useFeed(store: StoreApi<FeedState>, area: SearchArea | null): Fe
 
   const onlineStatus = status === 'idle' ? 'loading' : status;
   return {
-    snapshot: useMemo(() => area && getRelevantSnapshot(snapshot, area), [area, snapshot]),
+    snapshot: useMemo(() => area && getRelevantSnapshot(snapshot, area, today), [area, snapshot, today]),
     status: isOnline ? onlineStatus : 'offline',
     async reloadFeed() {
       if (area && isOnline) await loadFeed(area);

@@ -18,7 +18,7 @@ export function useSiteFinds(site: Site) {
   const cachedSnapshot = useAppStore(createExploreFeedStore, (state) => state.snapshot);
   const context = useFindContext(site);
 
-  const snapshot = feed.snapshot ?? getRelevantSnapshot(cachedSnapshot, area);
+  const snapshot = feed.snapshot ?? getRelevantSnapshot(cachedSnapshot, area, context.today);
   const finds = useMemo(() => listFinds(snapshot?.sightings ?? [], area, context), [area, context, snapshot]);
   return { feed: { ...feed, snapshot }, finds };
 }

@@ -1,8 +1,8 @@
-import { format } from 'date-fns/format';
 import { useTranslation } from 'react-i18next';
 
 import { toCalendarDate } from '@/lib/dates';
 import type { FeedSnapshot } from '@/lib/explore/types';
+import { formatTime } from '@/lib/formatting';
 
 import { useFormatters } from './useFormatters';
 import { useToday } from './useToday';
@@ -14,6 +14,6 @@ export function useUpdatedLabel(snapshot: FeedSnapshot | null): string | null {
   const today = useToday();
   if (snapshot === null) return null;
   const date = toCalendarDate(new Date(snapshot.fetchedAt));
-  const time = format(snapshot.fetchedAt, 'HH:mm');
+  const time = formatTime(snapshot.fetchedAt);
   return t('explore.feed.updated', { time: date === today ? time : `${formatDate(date, 'd MMM')} ${time}` });
 }

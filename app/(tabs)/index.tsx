@@ -6,12 +6,16 @@ import { EMPTY_SIGHTING_PARAMS, parseSightingParams } from '@/lib/explore/sighti
 
 export default function ExploreRoute() {
   const navigation = useNavigation<{ setParams(params: object): void }>();
-  const { sightingId, speciesId, lat, lng, observedOn, placeName } = useLocalSearchParams();
+  const { sightingId, speciesId, lat, lng, observedOn, placeName, focusId } = useLocalSearchParams();
   const focusedSighting = useMemo(
     () => parseSightingParams({ sightingId, speciesId, lat, lng, observedOn, placeName }),
     [lat, lng, observedOn, placeName, sightingId, speciesId],
   );
   return (
-    <ExploreScreen focusedSighting={focusedSighting} onClearFocus={() => navigation.setParams(EMPTY_SIGHTING_PARAMS)} />
+    <ExploreScreen
+      focusedSighting={focusedSighting}
+      focusId={String(focusId ?? '')}
+      onClearFocus={() => navigation.setParams(EMPTY_SIGHTING_PARAMS)}
+    />
   );
 }

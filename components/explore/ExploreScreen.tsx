@@ -33,10 +33,12 @@ const FADE_HEIGHT = 64;
 interface ExploreScreenProps {
   /** The sighting that an alert opened. It must keep its identity between renders. */
   focusedSighting: Sighting | null;
+  /** Changes each time an alert is opened, also for the same sighting. */
+  focusId: string;
   onClearFocus(): void;
 }
 
-function LoadedExploreScreen({ focusedSighting, onClearFocus }: ExploreScreenProps) {
+function LoadedExploreScreen({ focusedSighting, focusId, onClearFocus }: ExploreScreenProps) {
   const { t } = useTranslation();
   const colors = useColors();
   const insets = useSafeAreaInsets();
@@ -59,10 +61,11 @@ function LoadedExploreScreen({ focusedSighting, onClearFocus }: ExploreScreenPro
   );
   const { camera, targetCamera, moveCamera, returnHome, reportCamera } = useExploreCamera(homeCamera);
 
-  const [shownSighting, setShownSighting] = useState(focusedSighting);
-  if (shownSighting !== focusedSighting) {
-    setShownSighting(focusedSighting);
+  const [shownFocus, setShownFocus] = useState({ focusedSighting, focusId });
+  if (shownFocus.focusedSighting !== focusedSighting || shownFocus.focusId !== focusId) {
+    setShownFocus({ focusedSighting, focusId });
     resetOverlays();
+    returnHome();
   }
 
   function resetOverlays() {

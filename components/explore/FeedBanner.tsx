@@ -17,7 +17,7 @@ export function FeedBanner({ feed: { status, snapshot, reloadFeed } }: { feed: F
       icon={TriangleAlert}
       tone="error"
       message={t(snapshot ? 'explore.feed.failedCached' : 'explore.feed.failed')}
-      action={{ label: t('explore.feed.retry'), onPress: () => void reloadFeed() }}
+      action={{ label: t('common.retry'), onPress: () => void reloadFeed() }}
     />
   );
 }

@@ -1,7 +1,8 @@
 import { useRouter } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import type { StyleProp, ViewStyle } from 'react-native';
 
+import { BadgeGroup } from '@/components/common/BadgeGroup';
 import { RarityBadge } from '@/components/species/RarityBadge';
 import { SpeciesRow } from '@/components/species/SpeciesRow';
 import { TickBadge } from '@/components/species/TickBadge';
@@ -20,10 +21,10 @@ export function FindRow({ find, style }: { find: Find; style?: StyleProp<ViewSty
     <SpeciesRow
       speciesId={speciesId}
       badges={
-        <View style={styles.badges}>
+        <BadgeGroup>
           <RarityBadge rarityClass={rarityClass} />
           <TickBadge kind={tickKind} />
-        </View>
+        </BadgeGroup>
       }
       subtitle={joinDetails(
         count !== null && t('observations.birdCount', { count }),
@@ -36,7 +37,3 @@ export function FindRow({ find, style }: { find: Find; style?: StyleProp<ViewSty
     />
   );
 }
-
-const styles = StyleSheet.create({
-  badges: { maxWidth: '100%', flexDirection: 'row', flexWrap: 'wrap', gap: 4 },
-});

@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';
-import { Text } from '@/components/common/Text';
+import { LiveText } from '@/components/common/LiveText';
 import { useAdapters } from '@/hooks/useContainer';
 import { useExploreArea } from '@/hooks/useExploreArea';
 
@@ -17,7 +17,7 @@ export function LocationRequest({ onRequest }: { onRequest(): void }) {
   const messageKey = locationStatus === 'denied' || locationStatus === 'unavailable' ? locationStatus : 'reason';
   return (
     <Card style={styles.card}>
-      <Text aria-live="polite">{t(`explore.location.${messageKey}`)}</Text>
+      <LiveText>{t(`explore.location.${messageKey}`)}</LiveText>
       {locationStatus === 'denied' ? (
         <Button
           label={t('common.openSettings')}

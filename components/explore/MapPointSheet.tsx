@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Button } from '@/components/common/Button';
+import { LiveText } from '@/components/common/LiveText';
 import { SearchField } from '@/components/common/SearchField';
 import { Sheet } from '@/components/common/Sheet';
-import { Text } from '@/components/common/Text';
 import { useExploreArea } from '@/hooks/useExploreArea';
 import type { Coordinates } from '@/lib/catalog/types';
 import { createCamera, DETAIL_ZOOM, fitCamera, SWEDEN_AREA } from '@/lib/explore/camera';
@@ -67,9 +67,9 @@ function PointPicker({ initialPosition, onSelect }: Pick<MapPointSheetProps, 'in
         <PlaceResults query={query} onSelect={selectPlace} />
       </View>
       <View style={styles.footer}>
-        <Text aria-live="polite" variant={position ? 'bodyStrong' : 'body'} isCentered>
+        <LiveText variant={position ? 'bodyStrong' : 'body'} isCentered>
           {position ? describePosition(position) : t('explore.point.hint')}
-        </Text>
+        </LiveText>
         <Button
           label={t('explore.point.confirm')}
           icon={Check}

@@ -1,22 +1,20 @@
-import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import Route from 'lucide-react-native/icons/route';
 import { useEffect, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { ChipGroup, FactChip } from '@/components/common/Chip';
-import { IconButton } from '@/components/common/IconButton';
 import { Text } from '@/components/common/Text';
 import { MapCanvas } from '@/components/explore/MapCanvas';
 import { SITE_ICONS } from '@/components/places/siteIcons';
 import { useExploreArea } from '@/hooks/useExploreArea';
 import { useFormatters } from '@/hooks/useFormatters';
-import { useGoBack } from '@/hooks/useGoBack';
+import { useColors } from '@/hooks/useTheme';
 import type { Site } from '@/lib/catalog/types';
 import { createCamera, FOCUS_ZOOM } from '@/lib/explore/camera';
 import { createSiteMarker } from '@/lib/explore/markers';
 import { getDistanceKm } from '@/lib/geography';
-import { FLOATING_SHADOW, RADII, SPACING } from '@/theme';
+import { RADII, SPACING } from '@/theme';
 
 /** Returns the distance from the device, or else from the chosen place. Null when neither is known. */
 function useDistanceLabel(site: Site): string | null {
@@ -35,16 +33,13 @@ function useDistanceLabel(site: Site): string | null {
 
 export function SiteHeader({ site }: { site: Site }) {
   const { t } = useTranslation();
-  const goBack = useGoBack();
+  const borderColor = useColors().surface;
   const distanceLabel = useDistanceLabel(site);
   const camera = useMemo(() => createCamera(site, FOCUS_ZOOM), [site]);
   return (
     <View style={styles.header}>
-      <View style={styles.hero}>
-        <View style={styles.map}>
-          <MapCanvas isStatic targetCamera={camera} markers={[createSiteMarker(site)]} />
-        </View>
-        <IconButton icon={ChevronLeft} label={t('common.back')} style={styles.back} onPress={goBack} />
+      <View style={[styles.mapFrame, { borderColor }]}>
+        <MapCanvas isStatic targetCamera={camera} markers={[createSiteMarker(site)]} />
       </View>
       <View style={styles.name}>
         <Text role="heading" variant="title" isCentered>
@@ -64,8 +59,6 @@ export function SiteHeader({ site }: { site: Site }) {
 
 const styles = StyleSheet.create({
   header: { gap: 10, paddingTop: SPACING.gutter, paddingBottom: 4 },
-  hero: { height: 210, borderRadius: RADII.card, overflow: 'hidden' },
-  map: { flex: 1, pointerEvents: 'none' },
-  back: { position: 'absolute', top: SPACING.gutter, left: SPACING.gutter, boxShadow: FLOATING_SHADOW },
+  mapFrame: { height: 210, borderRadius: RADII.card, borderWidth: 3, overflow: 'hidden', pointerEvents: 'none' },
   name: { marginTop: 4, paddingHorizontal: SPACING.padding },
 });

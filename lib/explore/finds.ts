@@ -1,10 +1,15 @@
+import { subDays } from 'date-fns/subDays';
+
 import { type Coordinates, RARITY_CLASSES, type RarityClass } from '../catalog/types';
-import type { CalendarDate } from '../dates';
+import { type CalendarDate, toCalendarDate, toLocalDate } from '../dates';
 import { getDistanceKm, isWithinRadius } from '../geography';
 import { getTickKind, type TickKind } from '../observations/ticks';
 import type { Observation } from '../observations/types';
 import { compareStrings } from '../text';
 import type { FeedSnapshot, SearchArea, Sighting } from './types';
+
+/** The feed's period, including today. */
+const RECENT_DAY_COUNT = 7;
 
 /** A sighting, with what it means to this user. */
 export interface Find {
@@ -42,10 +47,15 @@ function compareFinds(first: Find, second: Find): number {
   );
 }
 
-/** Returns the finds of the `sightings` inside `area`, the most notable first. */
+function getFeedStartDate(today: CalendarDate): CalendarDate {
+  return toCalendarDate(subDays(toLocalDate(today), RECENT_DAY_COUNT - 1));
+}
+
+/** Returns the last seven days' finds inside `area`, the most notable first. Cached `sightings` can be older. */
 export function listFinds(sightings: readonly Sighting[], area: SearchArea, context: FindContext): Find[] {
+  const startDate = getFeedStartDate(context.today);
   return sightings
-    .filter((sighting) => isWithinRadius(sighting, area.centre, area.radiusKm))
+    .filter((sighting) => sighting.observedOn >= startDate && isWithinRadius(sighting, area.centre, area.radiusKm))
     .map((sighting) => createFind(sighting, context))
     .sort(compareFinds);
 }
@@ -58,9 +68,13 @@ export function getRequestArea({ centre, radiusKm }: SearchArea): SearchArea {
   return { centre: { lat: Number(centre.lat.toFixed(2)), lng: Number(centre.lng.toFixed(2)) }, radiusKm: radiusKm + 1 };
 }
 
-/** Returns `snapshot` if it can describe `area`: it covers the centre, or has a sighting inside the radius. */
-export function getRelevantSnapshot(snapshot: FeedSnapshot | null, area: SearchArea): FeedSnapshot | null {
-  if (snapshot === null) return null;
+/** Returns `snapshot` if it is from the last seven days and covers the centre of `area` or has a sighting inside it. */
+export function getRelevantSnapshot(
+  snapshot: FeedSnapshot | null,
+  area: SearchArea,
+  today: CalendarDate,
+): FeedSnapshot | null {
+  if (snapshot === null || toCalendarDate(new Date(snapshot.fetchedAt)) < getFeedStartDate(today)) return null;
   const isRelevant =
     isWithinRadius(area.centre, snapshot.area.centre, snapshot.area.radiusKm) ||
     snapshot.sightings.some((sighting) => isWithinRadius(sighting, area.centre, area.radiusKm));

@@ -24,9 +24,15 @@ const sightingParamsSchema = v.object({
   placeName: v.optional(v.string(), ''),
 });
 
-/** Returns the route that opens Explore on `sighting`. It carries the whole sighting, so it needs no feed. */
-export function getSightingHref({ sightingId, speciesId, lat, lng, observedOn, placeName }: Omit<Sighting, 'count'>) {
-  const params = { sightingId, speciesId, lat: String(lat), lng: String(lng), observedOn, placeName };
+/**
+ * Returns the route that opens Explore on a sighting. It carries the whole sighting, so it needs no feed.
+ * A new `focusId` centres the map again when that sighting is already open.
+ */
+export function getSightingHref(
+  { sightingId, speciesId, lat, lng, observedOn, placeName }: Omit<Sighting, 'count'>,
+  focusId = '',
+) {
+  const params = { sightingId, speciesId, lat: String(lat), lng: String(lng), observedOn, placeName, focusId };
   return { pathname: '/', params } as const;
 }
 
@@ -38,5 +44,5 @@ export function parseSightingParams(params: unknown): Sighting | null {
 
 /** Route parameters that remove the sighting from the current route. */
 export const EMPTY_SIGHTING_PARAMS = Object.fromEntries(
-  Object.keys(sightingParamsSchema.entries).map((name) => [name, undefined]),
+  [...Object.keys(sightingParamsSchema.entries), 'focusId'].map((name) => [name, undefined]),
 );

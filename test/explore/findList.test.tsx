@@ -113,7 +113,7 @@ describe('filters', () => {
     fireEvent.press(screen.getByRole('button', { name: 'Radius: 25 km' }));
     fireEvent.press(await screen.findByRole('radio', { name: '5 km' }));
 
-    expect(await screen.findByText('1 find this week')).toBeOnTheScreen();
+    expect(await screen.findByText('1 sighting this week')).toBeOnTheScreen();
   });
 });
 
@@ -135,7 +135,7 @@ describe('clusters', () => {
 
     fireEvent.press(queryMarkers('count-sightings-2')[0]);
 
-    expect(screen.getByRole('heading', { name: '2 finds here' })).toBeOnTheScreen();
+    expect(screen.getByRole('heading', { name: '2 sightings here' })).toBeOnTheScreen();
   });
 });
 
@@ -172,14 +172,14 @@ describe('feed', () => {
 
     await pullToRefresh();
 
-    expect(await screen.findByRole('button', { name: 'Retry' })).toBeOnTheScreen();
+    expect(await screen.findByRole('button', { name: 'Try again' })).toBeOnTheScreen();
     expect(screen.getByText('Talgoxe')).toBeOnTheScreen();
   });
 
   it('loads the finds on retry', async () => {
     const handleRequest = jest.fn(() => ({ status: 429 }));
     await renderApp('/', { api: { 'GET /sightings': handleRequest } });
-    const retryButton = await screen.findByRole('button', { name: 'Retry' });
+    const retryButton = await screen.findByRole('button', { name: 'Try again' });
     handleRequest.mockReturnValue({ data: [createSighting()] });
 
     fireEvent.press(retryButton);
@@ -193,8 +193,31 @@ describe('feed', () => {
 
     act(() => connectivity.setOnline(false));
 
-    expect(screen.getByText('You are offline. These are the last saved finds.')).toBeOnTheScreen();
+    expect(screen.getByText('You are offline. These are the last saved sightings.')).toBeOnTheScreen();
     expect(screen.getByText('Talgoxe')).toBeOnTheScreen();
+  });
+
+  it('drops a cached find when it becomes older than a week', async () => {
+    const connectivity = createFakeConnectivity();
+    const sightings = ['2026-05-09', '2026-05-10'].map((observedOn) => createSighting({ observedOn }));
+    const { adapters } = await renderFinds(sightings, { adapters: { connectivity } });
+    act(() => connectivity.setOnline(false));
+    adapters.system.getCurrentTime.mockReturnValue(new Date(TEST_TIME.getTime() + 86_400_000));
+
+    await act(async () => jest.advanceTimersByTime(13 * 3_600_000));
+
+    expect(screen.getByText('1 sighting this week')).toBeOnTheScreen();
+  });
+
+  it('ignores a cache that is older than a week', async () => {
+    const connectivity = createFakeConnectivity();
+    const { adapters } = await renderFinds([createSighting()], { adapters: { connectivity } });
+    act(() => connectivity.setOnline(false));
+    adapters.system.getCurrentTime.mockReturnValue(new Date(TEST_TIME.getTime() + 7 * 86_400_000));
+
+    await act(async () => jest.advanceTimersByTime(13 * 3_600_000));
+
+    expect(screen.getByText('You are offline. Sightings load when you are connected again.')).toBeOnTheScreen();
   });
 
   it('loads the finds when the connection returns', async () => {

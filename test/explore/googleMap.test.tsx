@@ -40,7 +40,7 @@ async function renderMap(sightings, settings = {}) {
     api: { 'GET /sightings': () => ({ data: sightings }) },
     settings,
   });
-  await screen.findByText(/^[\d,]+ finds? this week/);
+  await screen.findByText(/^[\d,]+ sightings? this week/);
   return app;
 }
 

@@ -47,7 +47,7 @@ describe('location', () => {
 
     await renderApp('/', { api, adapters: { location } });
 
-    expect(await screen.findByText(/Your position was not found/)).toBeOnTheScreen();
+    expect(await screen.findByText(/Your location was not found/)).toBeOnTheScreen();
   });
 
   it('says that an approximate position gives approximate distances', async () => {
@@ -150,6 +150,17 @@ describe('focused sighting', () => {
     expect(screen.getByRole('button', { name: /Ismås/ })).toHaveTextContent(/Abisko · 2 Nov 2025/);
     expect(getMap().props.targetCamera).toMatchObject({ lat: 68.35, lng: 18.83 });
     expect(queryMarkers('highlight')).toHaveLength(1);
+  });
+
+  it('centres again when the open sighting is opened after a pan', async () => {
+    await openSighting();
+    fireEvent(getMap(), 'cameraChange', { lat: 67, lng: 20, zoom: 7 });
+    const previousTarget = getMap().props.targetCamera;
+
+    act(() => router.navigate(getSightingHref(sighting, 'second')));
+
+    expect(getMap().props.targetCamera).not.toBe(previousTarget);
+    expect(getMap().props.targetCamera).toMatchObject({ lat: 68.35, lng: 18.83 });
   });
 
   it('opens from a cold start without a position or a connection', async () => {
