@@ -22,3 +22,17 @@ export async function awaitWithTimeout<Result>(promise: Promise<Result>, timeout
     clearTimeout(timer);
   }
 }
+
+/**
+ * Wraps `run` so that one call runs at a time. Calls made meanwhile share one further run, so each caller gets the
+ * result of a run that started after its call.
+ */
+export function serializeRuns<Result>(run: () => Promise<Result>): () => Promise<Result> {
+  const enqueueTask = createTaskQueue();
+  let queuedRun: Promise<Result> | null = null;
+  return () =>
+    (queuedRun ??= enqueueTask(() => {
+      queuedRun = null;
+      return run();
+    }));
+}

@@ -4,18 +4,19 @@ import type { Language } from '@/lib/catalog/types';
 import { deleteAccount } from '@/services/api/account';
 import { requestCode, verifyCode } from '@/services/api/auth';
 import { createSignedOutError, Session } from '@/services/api/Session';
-import { retireStoredTokens, revokeQueuedSessions } from '@/services/api/sessionRevocation';
+import { queueTokenRevocation, revokeQueuedSessions } from '@/services/api/sessionRevocation';
 import { deleteTokens, writeTokens } from '@/services/api/tokenStorage';
 import { adoptGuestRecords, removeAccountData, removeSyncedData } from '@/services/database/accountData';
 import type { SqlConnection } from '@/services/database/Database';
 import { readUserRecords } from '@/services/database/records';
 import { readStoredValue, writeStoredValue } from '@/services/database/storedValues';
 import { CLOCK_SAMPLE_KEY } from '@/services/sync/clockCorrection';
+import { transferOrphanedRecords, writeOwnerEmail } from '@/services/sync/orphanedRecords';
 import { countUnsyncedRecords } from '@/services/sync/pendingChanges';
 
 import type { StoreFactory } from './container';
 import { createRecordsStore } from './recordsStore';
-import { createSessionStore, provideAuthenticatedClient, providePublicClient } from './sessionStore';
+import { createSessionStore, getSession, provideAuthenticatedClient, providePublicClient } from './sessionStore';
 import { createSyncStore } from './syncStore';
 import { createToastStore } from './toastStore';
 
@@ -53,15 +54,16 @@ interface AccountState {
   signOut(options: { discardsUnsynced: boolean }): Promise<SignOutResult>;
   deleteAccount(): Promise<void>;
   acknowledgeForcedSignOut(): Promise<void>;
-  /** Tells the server about sign-outs that it has not heard of. Never fails. */
+  /** Sends the sign-outs that are not yet sent to the server. Never fails. */
   revokeEndedSessions(): Promise<void>;
 }
 
-export const createAccountStore: StoreFactory<AccountState> = ({ database, adapters: { secureStorage }, resolve }) =>
+export const createAccountStore: StoreFactory<AccountState> = (container) =>
   createStore((set, get) => {
+    const { database, resolve } = container;
+    const { secureStorage } = container.adapters;
     const sessionStore = resolve(createSessionStore);
     const publicClient = resolve(providePublicClient);
-    const getSession = () => sessionStore.getState().session;
 
     function createSession(userId: string, email: string): Session {
       const session: Session = new Session(userId, email, {
@@ -87,7 +89,7 @@ export const createAccountStore: StoreFactory<AccountState> = ({ database, adapt
         (commit) => {
           if (!commit) return;
           const { account, forcedSignOut, records } = commit;
-          getSession()?.end();
+          getSession(container)?.end();
           // A toast's undo action would save the previous user's record for the next one.
           resolve(createToastStore).getState().hideToast();
           sessionStore.setState({ session: account && createSession(account.userId, account.email) });
@@ -100,10 +102,11 @@ export const createAccountStore: StoreFactory<AccountState> = ({ database, adapt
 
     async function forceSignOut(session: Session): Promise<void> {
       const isSwitched = await switchAccount(async (transaction) => {
-        if (getSession() !== session) return null;
+        if (getSession(container) !== session) return null;
         // The account may have been deleted on another device, so only what exists nowhere else stays.
         await removeSyncedData(transaction, session.userId, CLOCK_SAMPLE_KEY);
         const unsyncedCount = await countUnsyncedRecords(transaction, session.userId);
+        if (unsyncedCount > 0) await writeOwnerEmail(transaction, session.userId, session.email);
         return { account: null, forcedSignOut: { email: session.email, unsyncedCount, isAcknowledged: false } };
       });
       if (isSwitched) await deleteTokens(secureStorage);
@@ -116,7 +119,7 @@ export const createAccountStore: StoreFactory<AccountState> = ({ database, adapt
         const status = (await readStoredValue<AccountStatus>(database, null, ACCOUNT_STATUS_KEY)) ?? GUEST_STATUS;
         const { account, forcedSignOut } = status;
         // Tokens without an account remain from an earlier installation, or from a crash during sign-in or sign-out.
-        if (!account) await retireStoredTokens(secureStorage);
+        if (!account) await queueTokenRevocation(secureStorage);
         sessionStore.setState({ session: account && createSession(account.userId, account.email) });
         await resolve(createRecordsStore)
           .getState()
@@ -127,46 +130,47 @@ export const createAccountStore: StoreFactory<AccountState> = ({ database, adapt
       requestCode: (email, language) => requestCode(publicClient, { email, language }),
 
       async signIn(email, code) {
-        if (getSession()) throw new Error('signIn requires a guest, but an account is signed in.');
+        if (getSession(container)) throw new Error('signIn requires a guest, but an account is signed in.');
         const tokens = await verifyCode(publicClient, { email, code });
         await writeTokens(secureStorage, tokens);
         await switchAccount(async (transaction) => {
+          await transferOrphanedRecords(transaction, tokens.userId, email);
           await adoptGuestRecords(transaction, tokens.userId);
           return { account: { userId: tokens.userId, email }, forcedSignOut: null };
         });
       },
 
       async syncBeforeSignOut() {
-        const session = getSession();
+        const session = getSession(container);
         if (!session || (await countUnsyncedRecords(database, session.userId)) === 0) return 0;
         await resolve(createSyncStore).getState().syncNow();
         return countUnsyncedRecords(database, session.userId);
       },
 
       async signOut({ discardsUnsynced }) {
-        const session = getSession();
+        const session = getSession(container);
         if (!session) return { isSignedOut: true };
         if (!discardsUnsynced) await get().syncBeforeSignOut();
 
         let unsyncedCount = 0;
         const isSwitched = await switchAccount(async (transaction) => {
-          if (getSession() !== session) return null;
+          if (getSession(container) !== session) return null;
           unsyncedCount = await countUnsyncedRecords(transaction, session.userId);
           if (unsyncedCount > 0 && !discardsUnsynced) return null;
           await removeAccountData(transaction, session.userId);
           return GUEST_STATUS;
         });
-        if (getSession() === session) return { isSignedOut: false, unsyncedCount };
+        if (getSession(container) === session) return { isSignedOut: false, unsyncedCount };
 
         if (isSwitched) {
-          await retireStoredTokens(secureStorage);
+          await queueTokenRevocation(secureStorage);
           void get().revokeEndedSessions();
         }
         return { isSignedOut: true };
       },
 
       async deleteAccount() {
-        const session = getSession();
+        const session = getSession(container);
         if (!session) throw createSignedOutError();
         await deleteAccount(resolve(provideAuthenticatedClient));
         await switchAccount(async (transaction) => {
@@ -182,7 +186,7 @@ export const createAccountStore: StoreFactory<AccountState> = ({ database, adapt
         set({ forcedSignOut });
         await database.runTransaction(async (transaction) => {
           const status: AccountStatus = { account: null, forcedSignOut };
-          if (!getSession()) await writeStoredValue(transaction, null, ACCOUNT_STATUS_KEY, status);
+          if (!getSession(container)) await writeStoredValue(transaction, null, ACCOUNT_STATUS_KEY, status);
         });
       },
 

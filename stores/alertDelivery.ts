@@ -1,9 +1,9 @@
 import {
+  addNotifiedIds,
   type DeliveryLog,
   EMPTY_DELIVERY_LOG,
   listDueAlerts,
   recordInboxCheck,
-  recordPushMessages,
 } from '@/lib/alerts/deliveryLog';
 import type { AlertPayload } from '@/lib/alerts/types';
 import { createNotificationContent } from '@/services/alerts/notificationContent';
@@ -11,9 +11,10 @@ import type { Session } from '@/services/api/Session';
 import type { DeliveredNotification } from '@/services/device/notifications';
 
 import { createAlertInboxStore } from './alertInboxStore';
-import { getLanguage, getSession, updateSessionValue } from './alertSession';
+import { getNotificationLanguages } from './alertLanguages';
 import type { Container } from './container';
-import { createSettingsStore } from './settingsStore';
+import { getSession } from './sessionStore';
+import { updateSessionValue } from './sessionValues';
 
 const STORAGE_KEY = 'alertDeliveryLog';
 
@@ -30,8 +31,7 @@ async function updateLog(container: Container, session: Session, update: (log: D
 
 async function recordPushedIds(container: Container, alertIds: string[]): Promise<DeliveryLog | null> {
   const session = getSession(container);
-  const now = container.adapters.system.getCurrentTime().getTime();
-  return session && updateLog(container, session, (log) => recordPushMessages(log, alertIds, now));
+  return session && updateLog(container, session, (log) => addNotifiedIds(log, alertIds));
 }
 
 /**
@@ -46,6 +46,7 @@ export async function checkAlerts(container: Container): Promise<boolean> {
   const inboxStore = container.resolve(createAlertInboxStore);
   if (!(await inboxStore.getState().refreshInbox())) return false;
 
+  // A message can arrive although its send timed out, and the server then reports it as failed.
   const presented = await notifications.listPresented();
   const pushedIds = presented.filter(({ isPush }) => isPush).map(({ payload }) => payload.alertId);
   if (pushedIds.length > 0) await recordPushedIds(container, pushedIds);
@@ -55,9 +56,8 @@ export async function checkAlerts(container: Container): Promise<boolean> {
   const previousLog = await updateLog(container, session, (log) => recordInboxCheck(log, alerts, now));
   if (!previousLog || (await notifications.getPermissionStatus()) !== 'granted') return true;
 
-  const { speciesNameLanguage } = container.resolve(createSettingsStore).getState().settings;
   for (const alert of listDueAlerts(previousLog, alerts, now)) {
-    await notifications.showNotification(createNotificationContent(alert, getLanguage(container), speciesNameLanguage));
+    await notifications.showNotification(createNotificationContent(alert, getNotificationLanguages(container)));
   }
   return true;
 }

@@ -5,14 +5,14 @@ import type { InboxPage } from '@/lib/alerts/types';
 import { fetchInboxPage, postReadIds } from '@/services/api/alerts';
 import type { Session } from '@/services/api/Session';
 import { readStoredValue } from '@/services/database/storedValues';
-import { serializeRuns } from '@/services/sync/serializeRuns';
+import { serializeRuns } from '@/lib/async';
 
-import { getSession, updateSessionValue } from './alertSession';
 import type { StoreFactory } from './container';
-import { createSessionStore, provideAuthenticatedClient } from './sessionStore';
+import { createSessionStore, getSession, provideAuthenticatedClient } from './sessionStore';
+import { updateSessionValue } from './sessionValues';
 
 const FIRST_PAGE_KEY = 'alertInbox';
-/** The alerts that were read on this device, and that the server has not yet heard of. */
+/** The alerts that were read on this device and are not yet sent to the server. */
 const PENDING_READ_IDS_KEY = 'alertPendingReadIds';
 
 interface InboxData extends InboxPage {
@@ -26,7 +26,7 @@ interface InboxState extends InboxData {
   /** Loads the cache and then the newest page. Resolves to whether the server answered, and never rejects. */
   refreshInbox(): Promise<boolean>;
   loadNextPage(): Promise<void>;
-  /** Marks the alerts at once. Without a connection, the server hears of it at a later refresh. */
+  /** Marks the alerts at once. Without a connection, the marks are sent at a later refresh. */
   markRead(alertIds: readonly string[]): Promise<void>;
   markAllRead(): Promise<void>;
 }

@@ -1,24 +1,26 @@
 import { createStore } from 'zustand';
+import { shallow } from 'zustand/vanilla/shallow';
 
-import type { AlertSettings } from '@/lib/alerts/types';
-import type { Language } from '@/lib/catalog/types';
+import type { AlertSettings, NotificationLanguages } from '@/lib/alerts/types';
 import { createI18n } from '@/locales/i18n';
-import { fetchAlertSettings, putAlertSettings } from '@/services/api/alerts';
+import { fetchAlertSettings, putAlertSettings, putPushToken } from '@/services/api/alerts';
 import { createSignedOutError, type Session } from '@/services/api/Session';
 import { readStoredValue } from '@/services/database/storedValues';
 import type { PermissionStatus } from '@/services/device/location';
-import { serializeRuns } from '@/services/sync/serializeRuns';
+import { createTaskQueue, serializeRuns } from '@/lib/async';
 
-import { getLanguage, getSession, updateSessionValue } from './alertSession';
+import { getNotificationLanguages } from './alertLanguages';
 import type { StoreFactory } from './container';
-import { createSessionStore, provideAuthenticatedClient } from './sessionStore';
+import { createSessionStore, getSession, provideAuthenticatedClient } from './sessionStore';
+import { updateSessionValue } from './sessionValues';
+import { createSettingsStore } from './settingsStore';
 
 const STORAGE_KEY = 'alertSettings';
 
 interface StoredSettings {
   settings: AlertSettings;
-  /** The language of push messages that this session last sent to the server. */
-  language: Language;
+  /** The languages of push messages that this session last sent to the server. */
+  languages: NotificationLanguages;
 }
 
 interface AlertSettingsState {
@@ -27,7 +29,7 @@ interface AlertSettingsState {
   hasLoadFailed: boolean;
   /** This device's notification permission. Null until it has been read. */
   permission: PermissionStatus | null;
-  /** Loads the settings, and registers this device's push token and language if they have changed. Never rejects. */
+  /** Loads the settings, and registers this device's push token and languages if they have changed. Never rejects. */
   refreshSettings(): Promise<void>;
   /** Applies `changes` to the server's current settings, so that another device's changes to other fields stay. */
   saveSettings(changes: Partial<AlertSettings>): Promise<void>;
@@ -40,9 +42,13 @@ export const createAlertSettingsStore: StoreFactory<AlertSettingsState> = (conta
     const { database, adapters, resolve } = container;
     const { notifications } = adapters;
     const client = resolve(provideAuthenticatedClient);
-    let lastExchange: Promise<unknown> = Promise.resolve();
+    // One exchange runs at a time, so that the result of an earlier refresh cannot replace that of a save.
+    const enqueueTask = createTaskQueue();
 
     resolve(createSessionStore).subscribe(() => set({ settings: null, hasLoadFailed: false }));
+    resolve(createSettingsStore).subscribe(({ settings }, { settings: previousSettings }) => {
+      if (settings.speciesNameLanguage !== previousSettings.speciesNameLanguage) void get().refreshSettings();
+    });
 
     function assertCurrent(session: Session): void {
       if (getSession(container) !== session) throw createSignedOutError();
@@ -60,28 +66,21 @@ export const createAlertSettingsStore: StoreFactory<AlertSettingsState> = (conta
       const settings = { ...current.settings, ...changes };
       // A failure to get a token does not make the registered one invalid.
       const pushToken = deviceToken ?? current.pushToken;
-      const language = getLanguage(container);
-      const needsRegistration =
-        pushToken !== null && (pushToken !== current.pushToken || language !== stored?.language);
-      if (changes || needsRegistration) await putAlertSettings(client, { settings, pushToken }, language);
+      const languages = getNotificationLanguages(container);
+      const isRegistered = pushToken === current.pushToken && shallow(languages, stored?.languages);
+      if (changes) await putAlertSettings(client, { settings, pushToken }, languages);
+      else if (pushToken !== null && !isRegistered) await putPushToken(client, pushToken, languages);
 
       assertCurrent(session);
       set({ settings, hasLoadFailed: false });
       // The server has the settings, and the next refresh stores them again.
-      await updateSessionValue<StoredSettings>(container, session, STORAGE_KEY, () => ({ settings, language })).catch(
+      await updateSessionValue<StoredSettings>(container, session, STORAGE_KEY, () => ({ settings, languages })).catch(
         () => undefined,
       );
     }
 
-    /** One exchange runs at a time, so that a registration cannot undo a save. */
-    function enqueueExchange(session: Session, changes: Partial<AlertSettings> | null): Promise<void> {
-      const exchange = lastExchange.then(() => exchangeSettings(session, changes));
-      lastExchange = exchange.catch(() => undefined);
-      return exchange;
-    }
-
     function configureChannel(): Promise<void> {
-      return notifications.configureChannel(createI18n(getLanguage(container)).t('alerts.title'));
+      return notifications.configureChannel(createI18n(getNotificationLanguages(container).language).t('alerts.title'));
     }
 
     return {
@@ -93,7 +92,7 @@ export const createAlertSettingsStore: StoreFactory<AlertSettingsState> = (conta
         const session = getSession(container);
         if (!session) return;
         try {
-          await enqueueExchange(session, null);
+          await enqueueTask(() => exchangeSettings(session, null));
         } catch {
           if (getSession(container) === session) set({ hasLoadFailed: true });
         }
@@ -102,7 +101,7 @@ export const createAlertSettingsStore: StoreFactory<AlertSettingsState> = (conta
       async saveSettings(changes) {
         const session = getSession(container);
         if (!session) throw createSignedOutError();
-        await enqueueExchange(session, changes);
+        await enqueueTask(() => exchangeSettings(session, changes));
       },
 
       async refreshPermission() {

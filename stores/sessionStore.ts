@@ -14,10 +14,14 @@ interface SessionState {
 export const createSessionStore: StoreFactory<SessionState> = () =>
   createStore<SessionState>(() => ({ session: null }));
 
+export function getSession({ resolve }: Container): Session | null {
+  return resolve(createSessionStore).getState().session;
+}
+
 export function providePublicClient({ adapters }: Container): AxiosInstance {
   return createPublicClient(adapters.apiUrl);
 }
 
-export function provideAuthenticatedClient({ adapters, resolve }: Container): AxiosInstance {
-  return createAuthenticatedClient(adapters.apiUrl, () => resolve(createSessionStore).getState().session);
+export function provideAuthenticatedClient(container: Container): AxiosInstance {
+  return createAuthenticatedClient(container.adapters.apiUrl, () => getSession(container));
 }

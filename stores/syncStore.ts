@@ -2,7 +2,7 @@ import { createStore } from 'zustand';
 
 import { ApiError, type ApiErrorCode } from '@/services/api/ApiError';
 import type { RejectedRecord } from '@/services/sync/pendingChanges';
-import { serializeRuns } from '@/services/sync/serializeRuns';
+import { serializeRuns } from '@/lib/async';
 import { readSyncSummary, syncAccount } from '@/services/sync/syncAccount';
 
 import type { StoreFactory } from './container';

@@ -4,8 +4,6 @@ import type { InboxAlert } from './types';
 const DAY_MS = 86_400_000;
 /** An older alert appears only in the inbox. */
 const MAX_ALERT_AGE_MS = DAY_MS;
-/** After this long without a push message, the gateway may be gone, so the inbox check notifies again. */
-const PUSH_CONFIRMATION_TTL_MS = 30 * DAY_MS;
 /** Twenty days at the server's daily limit. */
 const MAX_NOTIFIED_ID_COUNT = 200;
 
@@ -15,29 +13,20 @@ export interface DeliveryLog {
   baselineId: string | null;
   /** Oldest first. */
   notifiedIds: readonly string[];
-  /** When a push message was last seen on this device, in milliseconds since the epoch. */
-  lastPushTime: number | null;
 }
 
-export const EMPTY_DELIVERY_LOG: DeliveryLog = { baselineId: null, notifiedIds: [], lastPushTime: null };
+export const EMPTY_DELIVERY_LOG: DeliveryLog = { baselineId: null, notifiedIds: [] };
 
-function addNotifiedIds(log: DeliveryLog, alertIds: readonly string[]): DeliveryLog {
+export function addNotifiedIds(log: DeliveryLog, alertIds: readonly string[]): DeliveryLog {
   return { ...log, notifiedIds: [...new Set([...log.notifiedIds, ...alertIds])].slice(-MAX_NOTIFIED_ID_COUNT) };
 }
 
-export function recordPushMessages(log: DeliveryLog, alertIds: readonly string[], now: number): DeliveryLog {
-  return alertIds.length === 0 ? log : { ...addNotifiedIds(log, alertIds), lastPushTime: now };
-}
-
-/**
- * Returns the `alerts` that need a local notification, oldest first. The system shows a push message without starting
- * the app, and one that the user has dismissed leaves no trace. So while push is known to work, none needs one.
- */
+/** Returns the `alerts` that need a local notification, oldest first. A pending one is decided at a later check. */
 export function listDueAlerts(log: DeliveryLog, alerts: readonly InboxAlert[], now: number): InboxAlert[] {
-  const { baselineId, notifiedIds, lastPushTime } = log;
-  const isPushWorking = lastPushTime !== null && now - lastPushTime < PUSH_CONFIRMATION_TTL_MS;
-  if (baselineId === null || isPushWorking) return [];
+  const { baselineId, notifiedIds } = log;
+  if (baselineId === null) return [];
   return alerts
+    .filter(({ pushStatus }) => pushStatus === 'failed' || pushStatus === 'absent')
     .filter(({ alertId, isRead }) => !isRead && isNewerId(alertId, baselineId) && !notifiedIds.includes(alertId))
     .filter(({ sentAt }) => now - Date.parse(sentAt) < MAX_ALERT_AGE_MS)
     .reverse();

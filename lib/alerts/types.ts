@@ -1,4 +1,4 @@
-import type { Coordinates } from '../catalog/types';
+import type { Coordinates, Language } from '../catalog/types';
 import type { CalendarDate } from '../dates';
 
 export const ALERT_LEVELS = ['rare', 'unusual_and_rare'] as const;
@@ -15,6 +15,12 @@ export interface AlertSettings {
   radiusKm: number;
 }
 
+/** The languages of this device's notifications. */
+export interface NotificationLanguages {
+  language: Language;
+  speciesNameLanguage: Language;
+}
+
 /** What a notification carries, which is enough to open Explore on the sighting. */
 export interface AlertPayload extends Coordinates {
   alertId: string;
@@ -28,6 +34,8 @@ export interface InboxAlert extends AlertPayload {
   /** An ISO 8601 instant. */
   sentAt: string;
   isRead: boolean;
+  /** The server's report on the push message to this device. After `failed` or `absent`, none will arrive. */
+  pushStatus: 'pending' | 'delivered' | 'failed' | 'absent';
 }
 
 export interface InboxPage {

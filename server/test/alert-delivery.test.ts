@@ -1,9 +1,10 @@
 import { describe, expect, it, vi } from 'vitest';
 import type { AlertPage } from '../src/alerts/dto/alerts.dto.js';
-import { catalog, createAlertSettings, NOW } from './support/factories.js';
+import { createAlertSettings, NOW } from './support/factories.js';
 import { useTestApp } from './support/test-app.js';
 
 const app = useTestApp();
+const RUDDY_DUCK = { speciesId: 'oxyura-jamaicensis' };
 
 describe('alert settings', () => {
   it('are off for a new account', async () => {
@@ -35,11 +36,30 @@ describe('alert settings', () => {
   });
 });
 
+describe('registering a push token', () => {
+  it("leaves the account's settings as another device saved them", async () => {
+    const phone = await app.api.createSubscriber({ radiusKm: 60 });
+    const tablet = await app.api.signIn(phone.email);
+
+    await tablet.put('/push-token', { pushToken: 'tablet', radiusKm: 10 }).expect(204);
+
+    expect((await tablet.get('/alert-settings')).body).toEqual(
+      createAlertSettings({ radiusKm: 60, pushToken: 'tablet' }),
+    );
+  });
+
+  it.each([{}, { pushToken: '' }, { pushToken: 'token', language: 'fi' }])('refuses %j', async (body) => {
+    const response = await (await app.api.signIn()).put('/push-token', body);
+
+    expect(response).toMatchObject({ status: 400, body: { code: 'invalid_request' } });
+  });
+});
+
 describe('push messages', () => {
   it('carry the alert and a notification text', async () => {
     const subscriber = await app.api.createSubscriber({ pushToken: 'payload' });
 
-    const { sightingId, speciesId, lat, lng, observedOn, placeName } = await app.api.injectSighting();
+    const { sightingId, speciesId, lat, lng, observedOn, placeName } = await app.api.injectSighting(RUDDY_DUCK);
 
     const [message] = await app.api.listPushMessages('payload');
     expect(message?.payload).toEqual({
@@ -50,7 +70,7 @@ describe('push messages', () => {
       lng,
       observedOn,
       placeName,
-      title: `Raritet: ${catalog.findSpecies(speciesId)?.swedishName}`,
+      title: 'Raritet: Amerikansk kopparand',
       body: 'Ulriksdal, 2026-05-10',
     });
   });
@@ -67,6 +87,18 @@ describe('push messages', () => {
     expect(await app.api.listPushMessages('english')).toMatchObject([
       { payload: { title: expect.stringMatching(/^Rarity/) } },
     ]);
+  });
+
+  it.each([
+    [{ language: 'en' }, 'Rarity: Amerikansk kopparand'],
+    [{ speciesNameLanguage: 'en' }, 'Raritet: Ruddy Duck'],
+  ])('for a device with %j have the title "%s"', async (languages, title) => {
+    const device = await app.api.createSubscriber();
+    await device.put('/push-token', { pushToken: title, ...languages }).expect(204);
+
+    await app.api.injectSighting(RUDDY_DUCK);
+
+    expect(await app.api.listPushMessages(title)).toMatchObject([{ payload: { title } }]);
   });
 
   it('are not sent again when the sighting is corrected', async () => {

@@ -49,6 +49,15 @@ describe('matching', () => {
     expect(await subscriber.listAlerts()).toHaveLength(expectedCount);
   });
 
+  it('is not blocked by a home point so close to 0 that PostgreSQL would report an underflow', async () => {
+    await app.api.createSubscriber({ homeLat: Number.MIN_VALUE, homeLng: 0 });
+    const subscriber = await app.api.createSubscriber({ homeLat: 0.1, homeLng: 0 });
+
+    await app.api.injectSighting({ lat: 0.1, lng: 0 });
+
+    expect(await subscriber.listAlerts()).toHaveLength(1);
+  });
+
   it('sends nothing while alerts are off', async () => {
     const subscriber = await app.api.createSubscriber({ enabled: false });
 

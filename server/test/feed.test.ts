@@ -1,9 +1,18 @@
 import { describe, expect, it } from 'vitest';
 import { SampleSightingsService } from '../dev/sample-sightings.service.js';
+import { createRandomSource } from '../dev/sample-sightings.js';
 import { DAY_MS } from '../src/common/time.js';
 import { PurgeService } from '../src/maintenance/purge.service.js';
+import { RepeatMerger } from '../src/sightings/repeat-merger.js';
 import { Sighting } from '../src/sightings/sighting.entity.js';
-import { createObservation, createTombstone, getPositionNorthOfHome, getSpeciesId, HOME } from './support/factories.js';
+import {
+  createObservation,
+  createTombstone,
+  getPositionNorthOfHome,
+  getSpeciesId,
+  HOME,
+  TODAY,
+} from './support/factories.js';
 import { useTestApp } from './support/test-app.js';
 
 const app = useTestApp();
@@ -97,20 +106,66 @@ describe('the sightings feed', () => {
     expect(await listSightingIds()).toEqual(Array.from({ length: 1000 }, (_, index) => String(index * 4)));
   });
 
+  it.each([1, 2, 3])('equals one pass over all reports in order, for clustered reports with seed %i', async (seed) => {
+    const random = createRandomSource(seed);
+    const reports = Array.from({ length: 4000 }, (_, index) => {
+      const placeIndex = Math.floor(random() ** 2 * 900);
+      const position = getPositionNorthOfHome(placeIndex / 15);
+      const speciesId = `species-${Math.floor(random() * 2)}`;
+      return {
+        sightingId: `${index}`,
+        speciesId,
+        observedOn: TODAY,
+        ...position,
+        placeName: `${placeIndex}`,
+        count: 1,
+      };
+    });
+    await app.dataSource.query(
+      `INSERT INTO sightings (id, species_id, observed_on, lat, lng, place_name, count, rarity_rank)
+       SELECT *, 3 FROM json_to_recordset($1) AS
+         ("sightingId" text, "speciesId" text, "observedOn" date, lat float8, lng float8, "placeName" text, count integer)`,
+      [JSON.stringify(reports)],
+    );
+    const merger = new RepeatMerger();
+    merger.addReports(
+      reports.toSorted((first, second) => first.lat - second.lat || (first.sightingId < second.sightingId ? -1 : 1)),
+    );
+
+    expect(await app.api.listSightings({ radiusKm: 100 })).toEqual(merger.sightings.slice(0, 1000));
+  });
+
+  it('answers for a latitude so close to 0 that PostgreSQL would report an underflow', async () => {
+    expect(await listSightingIds({ lat: Number.MIN_VALUE })).toEqual([]);
+  });
+
+  it('forbids caching, because the URL holds the position of the user', async () => {
+    const response = await app.api.get('/sightings').query({ ...HOME, radiusKm: 10 });
+
+    expect(response.headers['cache-control']).toBe('no-store');
+  });
+
   it('answers at the pole', async () => {
     expect(await listSightingIds({ lat: 90, lng: 180 })).toEqual([]);
   });
 
-  it.each(['lat=', 'lat=NaN', 'lat=91', 'radiusKm=0', 'radiusKm=101', 'days=0', 'days=31', 'days=1.5'])(
-    'refuses %s',
-    async (parameter) => {
-      const query = { ...HOME, radiusKm: 10, ...Object.fromEntries(new URLSearchParams(parameter)) };
+  it.each([
+    'lat=',
+    'lat=NaN',
+    'lat=91',
+    'radiusKm=0',
+    'radiusKm=5e-324',
+    'radiusKm=101',
+    'days=0',
+    'days=31',
+    'days=1.5',
+  ])('refuses %s', async (parameter) => {
+    const query = { ...HOME, radiusKm: 10, ...Object.fromEntries(new URLSearchParams(parameter)) };
 
-      const response = await app.api.get('/sightings').query(query);
+    const response = await app.api.get('/sightings').query(query);
 
-      expect(response).toMatchObject({ status: 400, body: { code: 'invalid_request' } });
-    },
-  );
+    expect(response).toMatchObject({ status: 400, body: { code: 'invalid_request' } });
+  });
 });
 
 describe('the purge', () => {

@@ -64,6 +64,27 @@ describe('importing occurrences', () => {
     expect(await app.api.listSightings()).toEqual([]);
   });
 
+  it('withdraws a sighting that has been corrected to a species outside the catalogue', async () => {
+    await importOccurrences({ occurrenceID: 'a' });
+
+    await importOccurrences({ occurrenceID: 'a', scientificName: 'Spheniscus demersus' });
+
+    expect(await app.api.listSightings()).toEqual([]);
+  });
+
+  it('alerts to a report although a report of the same bird is retracted later in the file', async () => {
+    const subscriber = await app.api.createSubscriber();
+    const rarity = { scientificName: getScientificName(getSpeciesId('rare')) };
+
+    await importOccurrences(
+      { ...rarity, occurrenceID: 'a' },
+      { ...rarity, occurrenceID: 'b', locality: 'Skeppsholmen' },
+      { ...rarity, occurrenceID: 'a', identificationQualifier: '?' },
+    );
+
+    expect(await subscriber.listAlerts()).toMatchObject([{ placeName: 'Skeppsholmen' }]);
+  });
+
   it.each([
     ['a subspecies', { scientificName: 'Larus argentatus argentatus' }, 'larus-argentatus'],
     ['a name with its author', { scientificName: 'Parus major Linnaeus, 1758' }, 'parus-major'],

@@ -1,5 +1,4 @@
-import type { InboxAlert } from '@/lib/alerts/types';
-import type { Language } from '@/lib/catalog/types';
+import type { InboxAlert, NotificationLanguages } from '@/lib/alerts/types';
 import { formatDate } from '@/lib/formatting';
 import { convertIdToScientificName, getSpeciesName } from '@/lib/species/speciesNames';
 import { createI18n } from '@/locales/i18n';
@@ -8,9 +7,8 @@ import type { NotificationContent } from '@/services/device/notifications';
 
 /** Writes the local notification for `alert`. It needs no React, because the background check has no screen. */
 export function createNotificationContent(
-  { sentAt, isRead, ...payload }: InboxAlert,
-  language: Language,
-  speciesNameLanguage: Language,
+  { sentAt, isRead, pushStatus, ...payload }: InboxAlert,
+  { language, speciesNameLanguage }: NotificationLanguages,
 ): NotificationContent {
   const species = findSpecies(payload.speciesId);
   const name = species ? getSpeciesName(species, speciesNameLanguage) : convertIdToScientificName(payload.speciesId);

@@ -9,7 +9,7 @@ import { type AuthTokens, readTokens, writeTokens } from './tokenStorage';
 interface SessionDependencies {
   publicClient: AxiosInstance;
   secureStorage: SecureStorageAdapter;
-  /** Called when the session cannot continue: the server rejected the refresh token, or the tokens are gone. */
+  /** Called when the session cannot continue: the server rejected its tokens, or they are gone. */
   onExpired(): Promise<void>;
 }
 
@@ -57,6 +57,13 @@ export class Session {
     return this.runningRefresh;
   }
 
+  /** Signs out to guest, and rejects with `signed_out`. */
+  async expire(): Promise<never> {
+    this.assertActive();
+    await this.dependencies.onExpired();
+    throw createSignedOutError();
+  }
+
   /** Reads the keychain on first use, so that a keychain error fails one request and signs no one out. */
   private async getTokens(): Promise<AuthTokens> {
     if (!this.tokens) {
@@ -78,11 +85,5 @@ export class Session {
     await writeTokens(secureStorage, tokens);
     this.tokens = tokens;
     this.tokenVersion += 1;
-  }
-
-  private async expire(): Promise<never> {
-    this.assertActive();
-    await this.dependencies.onExpired();
-    throw createSignedOutError();
   }
 }

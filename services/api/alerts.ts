@@ -1,7 +1,6 @@
 import type { AxiosInstance } from 'axios';
 
-import type { AlertSettings, InboxPage } from '@/lib/alerts/types';
-import type { Language } from '@/lib/catalog/types';
+import type { AlertSettings, InboxPage, NotificationLanguages } from '@/lib/alerts/types';
 
 import type { Schemas } from './types';
 
@@ -23,22 +22,36 @@ export async function fetchAlertSettings(client: AxiosInstance): Promise<Session
 export async function putAlertSettings(
   client: AxiosInstance,
   { settings: { home, ...settings }, pushToken }: SessionAlertSettings,
-  language: Language,
+  languages: NotificationLanguages,
 ): Promise<void> {
   const body: Schemas['AlertSettingsUpdate'] = {
     ...settings,
     homeLat: home?.lat ?? null,
     homeLng: home?.lng ?? null,
     pushToken,
-    language,
+    ...languages,
   };
   await client.put('/alert-settings', body);
+}
+
+export async function putPushToken(
+  client: AxiosInstance,
+  pushToken: string,
+  languages: NotificationLanguages,
+): Promise<void> {
+  const body: Schemas['PushRegistration'] = { pushToken, ...languages };
+  await client.put('/push-token', body);
 }
 
 export async function fetchInboxPage(client: AxiosInstance, cursor?: string): Promise<InboxPage> {
   const { data } = await client.get<Schemas['AlertPage']>('/alerts', { params: { cursor } });
   return {
-    alerts: data.alerts.map(({ id, read, userId, ...fields }) => ({ ...fields, alertId: id, isRead: read })),
+    alerts: data.alerts.map(({ id, read, userId, pushStatus = 'absent', ...fields }) => ({
+      ...fields,
+      alertId: id,
+      isRead: read,
+      pushStatus,
+    })),
     nextCursor: data.nextCursor,
   };
 }

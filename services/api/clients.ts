@@ -1,6 +1,6 @@
 import { type AxiosInstance, type AxiosResponse, create, type InternalAxiosRequestConfig, isAxiosError } from 'axios';
 
-import { ApiError, convertToApiError } from './ApiError';
+import { ApiError, convertToApiError, hasErrorCode } from './ApiError';
 import { createSignedOutError, type Session } from './Session';
 
 const DEFAULT_TIMEOUT_MS = 10_000;
@@ -29,7 +29,7 @@ export function createPublicClient(baseURL: string): AxiosInstance {
 
 /**
  * Sends the session's access token, and after a 401 refreshes it and retries once. A call rejects with `signed_out`
- * when there is no session, or when its session ends before the response arrives.
+ * when there is no session, when its session ends before the response arrives, or when the API refuses the retry.
  */
 export function createAuthenticatedClient(baseURL: string, getSession: () => Session | null): AxiosInstance {
   const client = create({ baseURL, timeout: DEFAULT_TIMEOUT_MS });
@@ -53,7 +53,12 @@ export function createAuthenticatedClient(baseURL: string, getSession: () => Ses
       if (!isAxiosError(error)) throw error;
       const request: AuthenticatedRequest | undefined = error.config;
       request?.session?.assertActive();
-      if (error.response?.status !== 401 || !request?.session || request.isRetry) throw error;
+      if (error.response?.status !== 401 || !request?.session) throw error;
+      if (request.isRetry) {
+        // A proxy's 401 lacks the API's error code, and says nothing about the session.
+        if (hasErrorCode(convertToApiError(error), 'unauthorized')) await request.session.expire();
+        throw error;
+      }
 
       await request.session.refreshAccessToken(request.tokenVersion);
       request.isRetry = true;

@@ -6,7 +6,7 @@ import { hasErrorCode } from './ApiError';
 import { logOut, refreshTokens } from './auth';
 import { deleteTokens, readTokens } from './tokenStorage';
 
-// A sign-out can happen offline. Until the server hears of it, the session's alerts are still pushed to this device.
+// A sign-out can happen offline. Until it is sent to the server, the session's alerts are still pushed to this device.
 const QUEUE_KEY = 'refreshTokensToRevoke';
 
 async function readQueue(secureStorage: SecureStorageAdapter): Promise<string[]> {
@@ -19,7 +19,7 @@ function writeQueue(secureStorage: SecureStorageAdapter, queue: string[]): Promi
 }
 
 /** Takes the stored tokens out of use, and queues their session for `revokeQueuedSessions`. Never fails. */
-export async function retireStoredTokens(secureStorage: SecureStorageAdapter): Promise<void> {
+export async function queueTokenRevocation(secureStorage: SecureStorageAdapter): Promise<void> {
   try {
     const tokens = await readTokens(secureStorage);
     if (!tokens) return;

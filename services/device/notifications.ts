@@ -2,6 +2,7 @@ import * as Notifications from 'expo-notifications';
 
 import { parseAlertPayload } from '@/lib/alerts/payload';
 import type { AlertPayload } from '@/lib/alerts/types';
+import { awaitWithTimeout } from '@/lib/async';
 
 import { setBackgroundCheckEnabled } from './backgroundCheck';
 import type { PermissionStatus } from './location';
@@ -58,18 +59,12 @@ function parseNotification({ request }: Notifications.Notification): DeliveredNo
 let latestToken: string | null = null;
 
 async function requestToken(): Promise<string | null> {
-  let timer: ReturnType<typeof setTimeout> | undefined;
-  const timeout = new Promise<null>((resolve) => {
-    timer = setTimeout(() => resolve(null), TOKEN_TIMEOUT_MS);
-  });
   try {
-    const token = await Promise.race([Notifications.getDevicePushTokenAsync(), timeout]);
+    const token = await awaitWithTimeout(Notifications.getDevicePushTokenAsync(), TOKEN_TIMEOUT_MS);
     return token && String(token.data);
   } catch {
     // The build has no Firebase configuration or no push entitlement.
     return null;
-  } finally {
-    clearTimeout(timer);
   }
 }
 

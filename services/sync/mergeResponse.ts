@@ -81,12 +81,12 @@ async function storeRemoteRecords<Item extends RecordMetadata>(
   remoteRecords: readonly (WireRecord<Item> & Version)[],
 ): Promise<Version[]> {
   const localVersions = await readVersions(transaction, table.name, userId, getIds(remoteRecords));
-  const winners = remoteRecords.filter((record) => isReplacedBy(localVersions.get(record.id), record));
-  const rows = winners.map(
+  const newerRecords = remoteRecords.filter((record) => isReplacedBy(localVersions.get(record.id), record));
+  const rows = newerRecords.map(
     (record) => ({ ...record, userId, syncState: isTombstone(record) ? 'deleted' : 'synced' }) as Item | TombstoneRow,
   );
   await writeRecords(transaction, table, rows);
-  return winners;
+  return newerRecords;
 }
 
 /** Marks the rejected rows that are unchanged since they were sent. Returns the rows whose time was corrected. */

@@ -3,7 +3,8 @@ import { mergeFirstPage } from '@/lib/alerts/inbox';
 import { createPayload } from './support';
 
 function createPage(ids: number[], nextCursor: string | null) {
-  return { alerts: ids.map((id) => ({ ...createPayload(id), sentAt: '', isRead: false })), nextCursor };
+  const fields = { sentAt: '', isRead: false, pushStatus: 'absent' } as const;
+  return { alerts: ids.map((id) => ({ ...createPayload(id), ...fields })), nextCursor };
 }
 
 it('keeps older pages that continue the first page', () => {

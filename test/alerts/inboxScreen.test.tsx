@@ -104,7 +104,7 @@ it('shows the tab badge when a push message arrives', async () => {
 
   await act(() => notifications.receivePush(createPayload(1)));
 
-  expect(await screen.findByRole('tab', { name: 'Profile, 1 unread alert' })).toBeOnTheScreen();
+  expect(await screen.findByRole('button', { name: 'Profile, 1 unread alert' })).toBeOnTheScreen();
 });
 
 it('raises a local notification on return to the foreground', async () => {

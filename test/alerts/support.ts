@@ -40,6 +40,10 @@ export function createAlertServer({ settings, alerts = [], pageSize = 50 }: Serv
       state.settings = body as Schemas['AlertSettingsUpdate'];
       return { data: body };
     }),
+    'PUT /push-token': jest.fn(({ body }) => {
+      state.settings = { ...state.settings, ...(body as Schemas['PushRegistration']) };
+      return { status: 204 };
+    }),
     'GET /alerts': ({ parameters }) => {
       const { cursor = Infinity } = parameters as { cursor?: string };
       const remaining = state.alerts.filter((alert) => Number(alert.id) < Number(cursor));

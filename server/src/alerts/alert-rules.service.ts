@@ -13,7 +13,7 @@ import { MAX_ALERT_RADIUS_KM } from './dto/alerts.dto.js';
 
 const MAX_ALERTS_PER_DAY = 10;
 
-/** The alert events that one sighting has just caused. */
+/** The alert events that one sighting has just caused. No other event has an id in their range. */
 export interface NewAlerts {
   sighting: SightingInput;
   firstAlertId: string;

@@ -15,6 +15,8 @@ import {
   alertsQuerySchema,
   type MarkReadRequest,
   markReadRequestSchema,
+  type PushRegistration,
+  pushRegistrationSchema,
 } from './dto/alerts.dto.js';
 import { InboxService } from './inbox.service.js';
 
@@ -42,13 +44,23 @@ export class AlertsController {
     return this.settings.saveSettings(session, body);
   }
 
+  @Put('push-token')
+  @HttpCode(HttpStatus.NO_CONTENT)
+  @ApiNoContentResponse({ description: "The session's token is saved. The account's settings are unchanged." })
+  registerPushToken(
+    @CurrentSession() session: AuthenticatedSession,
+    @Body({ schema: pushRegistrationSchema }) body: PushRegistration,
+  ): Promise<void> {
+    return this.settings.registerPushToken(session.id, body);
+  }
+
   @Get('alerts')
   @ApiOkResponse({ description: 'At most 50 alerts, newest first.', standardSchema: alertPageSchema })
   listAlerts(
     @CurrentSession() session: AuthenticatedSession,
     @Query({ schema: alertsQuerySchema }) query: AlertsQuery,
   ): Promise<AlertPage> {
-    return this.inbox.listAlerts(session.userId, query.cursor);
+    return this.inbox.listAlerts(session, query.cursor);
   }
 
   @Post('alerts/read')

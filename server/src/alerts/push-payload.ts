@@ -1,4 +1,5 @@
 import type { Language } from '../common/field-schemas.js';
+import { capitalizeText } from '../common/text.js';
 import type { PushPayload } from '../push/push-sender.js';
 import type { SightingInput } from '../sightings/ingestion.service.js';
 
@@ -7,9 +8,15 @@ const TITLE_PREFIXES = {
   en: { rare: 'Rarity', unusual: 'Unusual bird' },
 };
 
-export function createPushPayload(alertId: string, sighting: SightingInput, language: Language): PushPayload {
+export interface PushLanguages {
+  language: Language;
+  speciesNameLanguage: Language;
+}
+
+export function createPushPayload(alertId: string, sighting: SightingInput, languages: PushLanguages): PushPayload {
   const { sightingId, species, lat, lng, observedOn, placeName } = sighting;
-  const prefix = TITLE_PREFIXES[language][species.rarityClass === 'rare' ? 'rare' : 'unusual'];
+  const prefix = TITLE_PREFIXES[languages.language][species.rarityClass === 'rare' ? 'rare' : 'unusual'];
+  const name = languages.speciesNameLanguage === 'sv' ? species.swedishName : species.englishName;
   return {
     alertId,
     sightingId,
@@ -18,7 +25,7 @@ export function createPushPayload(alertId: string, sighting: SightingInput, lang
     lng,
     observedOn,
     placeName,
-    title: `${prefix}: ${language === 'sv' ? species.swedishName : species.englishName}`,
+    title: `${prefix}: ${capitalizeText(name)}`,
     body: [placeName, observedOn].filter(Boolean).join(', '),
   };
 }

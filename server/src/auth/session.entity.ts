@@ -30,6 +30,9 @@ export class Session {
   @Column('text', { default: 'sv' })
   language: Language;
 
+  @Column('text', { default: 'sv' })
+  speciesNameLanguage: Language;
+
   @Column('timestamptz')
   expiresAt: Date;
 }

@@ -3,8 +3,17 @@ import { countCodePoints, isStorableText } from './text.js';
 
 export const MAX_PLACE_NAME_LENGTH = 200;
 
-export const latitudeSchema = z.number().min(-90).max(90);
-export const longitudeSchema = z.number().min(-180).max(180);
+/** Reads less than a millimetre as 0, because PostgreSQL's arithmetic raises an error when a product underflows. */
+function createDegreesSchema(maxDegrees: number) {
+  return z
+    .number()
+    .min(-maxDegrees)
+    .max(maxDegrees)
+    .overwrite((degrees) => (Math.abs(degrees) < 1e-9 ? 0 : degrees));
+}
+
+export const latitudeSchema = createDegreesSchema(90);
+export const longitudeSchema = createDegreesSchema(180);
 export const countSchema = z.int().min(1).max(9999);
 
 export const languageSchema = z.enum(['sv', 'en']).meta({ id: 'Language' });

@@ -1,6 +1,7 @@
 import { DataSource, MigrationExecutor } from 'typeorm';
 import { AlertEvent } from '../alerts/alert-event.entity.js';
 import { AlertSettings } from '../alerts/alert-settings.entity.js';
+import { PushDelivery } from '../alerts/push-delivery.entity.js';
 import { WithdrawnAlert } from '../alerts/withdrawn-alert.entity.js';
 import { User } from '../account/user.entity.js';
 import { Session } from '../auth/session.entity.js';
@@ -30,6 +31,7 @@ export function createDataSource(config: DatabaseConfig): DataSource {
       AlertSettings,
       CustomList,
       Observation,
+      PushDelivery,
       RateLimitCounter,
       Session,
       Sighting,

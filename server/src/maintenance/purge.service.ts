@@ -46,6 +46,7 @@ export class PurgeService {
     });
     await manager.delete(WithdrawnAlert, { sentAt: LessThan(getDaysAgo(MAX_FEED_DAY_COUNT)) });
     await manager.delete(AlertEvent, { sentAt: LessThan(getDaysAgo(ALERT_RETENTION_DAY_COUNT)) });
+    await manager.query('DELETE FROM push_deliveries WHERE NOT EXISTS (SELECT FROM alert_events WHERE id = alert_id)');
     await manager.transaction(async (transaction) => {
       await acquireAdvisoryLock(transaction, 'bulkSightings');
       // A sighting stays while an inbox shows it.

@@ -64,6 +64,7 @@ export class InitialSchema1799631000000 implements MigrationInterface {
           "push_token" text,
           "push_token_registered_at" TIMESTAMP WITH TIME ZONE,
           "language" text NOT NULL DEFAULT 'sv',
+          "species_name_language" text NOT NULL DEFAULT 'sv',
           "expires_at" TIMESTAMP WITH TIME ZONE NOT NULL,
           CONSTRAINT "UQ_d6185b2849a1e4d0c067a57ca89" UNIQUE ("refresh_token_hash"),
           CONSTRAINT "UQ_460b7371c298ec10ba293422c23" UNIQUE ("previous_refresh_token_hash"),
@@ -75,6 +76,14 @@ export class InitialSchema1799631000000 implements MigrationInterface {
     `);
     await queryRunner.query(`
       CREATE INDEX "sessions_push_token" ON "sessions" ("push_token")
+    `);
+    await queryRunner.query(`
+      CREATE TABLE "push_deliveries" (
+          "session_id" uuid NOT NULL,
+          "alert_id" bigint NOT NULL,
+          "status" text NOT NULL,
+          CONSTRAINT "PK_f70a5737c1a0ba2a3de8173827b" PRIMARY KEY ("session_id", "alert_id")
+      )
     `);
     await queryRunner.query(`
       CREATE TABLE "sign_in_challenges" (
@@ -180,6 +189,10 @@ export class InitialSchema1799631000000 implements MigrationInterface {
       ADD CONSTRAINT "FK_085d540d9f418cfbdc7bd55bb19" FOREIGN KEY ("user_id") REFERENCES "users"("id") ON DELETE CASCADE ON UPDATE NO ACTION
     `);
     await queryRunner.query(`
+      ALTER TABLE "push_deliveries"
+      ADD CONSTRAINT "FK_c93e2872e8401d275cdfa94f1db" FOREIGN KEY ("session_id") REFERENCES "sessions"("id") ON DELETE CASCADE ON UPDATE NO ACTION
+    `);
+    await queryRunner.query(`
       ALTER TABLE "sightings"
       ADD CONSTRAINT "FK_d96dace189256b3b8e248e9005c" FOREIGN KEY ("reporter_id") REFERENCES "users"("id") ON DELETE CASCADE ON UPDATE NO ACTION
     `);
@@ -202,6 +215,9 @@ export class InitialSchema1799631000000 implements MigrationInterface {
     `);
     await queryRunner.query(`
       ALTER TABLE "sightings" DROP CONSTRAINT "FK_d96dace189256b3b8e248e9005c"
+    `);
+    await queryRunner.query(`
+      ALTER TABLE "push_deliveries" DROP CONSTRAINT "FK_c93e2872e8401d275cdfa94f1db"
     `);
     await queryRunner.query(`
       ALTER TABLE "sessions" DROP CONSTRAINT "FK_085d540d9f418cfbdc7bd55bb19"
@@ -241,6 +257,9 @@ export class InitialSchema1799631000000 implements MigrationInterface {
     `);
     await queryRunner.query(`
       DROP TABLE "sign_in_challenges"
+    `);
+    await queryRunner.query(`
+      DROP TABLE "push_deliveries"
     `);
     await queryRunner.query(`
       DROP INDEX "public"."sessions_push_token"

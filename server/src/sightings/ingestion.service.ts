@@ -28,12 +28,14 @@ export class IngestionService {
   constructor(private readonly alertRules: AlertRulesService) {}
 
   /**
-   * Stores the batches, then runs the alert rules over all new and changed sightings together.
+   * Stores the batches, withdraws `retractedIds`, and then runs the alert rules over all new and changed sightings
+   * together. `retractedIds` is read after the last batch, so the source of the batches may still add to it.
    * The caller passes `newAlerts` to `PushDispatcher` after the transaction has committed.
    */
   async ingestSightings(
     transaction: EntityManager,
     batches: AsyncIterable<SightingInput[]> | Iterable<SightingInput[]>,
+    retractedIds: ReadonlySet<string> = new Set(),
   ): Promise<{ changedCount: number; newAlerts: NewAlerts[] }> {
     const alertingSightings = new Map<string, SightingInput>();
     let changedCount = 0;
@@ -45,6 +47,8 @@ export class IngestionService {
         else alertingSightings.delete(sighting.sightingId);
       }
     }
+    await this.withdrawSightings(transaction, [...retractedIds]);
+    for (const sightingId of retractedIds) alertingSightings.delete(sightingId);
     const newAlerts = await this.alertRules.createAlerts(transaction, [...alertingSightings.values()]);
     return { changedCount, newAlerts };
   }

@@ -32,7 +32,7 @@ export class SharingService {
     changes: (ObservationRecord | Tombstone)[],
   ): Promise<NewAlerts[]> {
     if (changes.length === 0) return [];
-    const publishedIds = await this.getSightingIdsByObservationId(transaction, user.id);
+    const publishedSightings = await this.getSightingsByObservationId(transaction, user.id);
     const today = getSwedishDate(this.clock.getNow());
     const firstRecentDate = getSwedishDate(this.clock.getNow(), 1 - RECENT_DAY_COUNT);
     let sharedCount = user.sharedCountDate === today ? user.sharedCount : 0;
@@ -40,17 +40,16 @@ export class SharingService {
     const sightings: SightingInput[] = [];
     const withdrawnIds: string[] = [];
     for (const change of changes) {
-      const publishedId = publishedIds.get(change.id);
-      if (publishedId) {
-        const sighting = this.createPublicSighting(user.id, change);
-        if (sighting) sightings.push(sighting);
-        else withdrawnIds.push(publishedId);
-      } else if (sharedCount < this.config.SHARED_SIGHTINGS_PER_USER_PER_DAY && isOnOrAfter(change, firstRecentDate)) {
-        const sighting = this.createPublicSighting(user.id, change);
-        if (!sighting) continue;
-        sightings.push(sighting);
-        sharedCount += 1;
-      }
+      const published = publishedSightings.get(change.id);
+      if (!published && sharedCount >= this.config.SHARED_SIGHTINGS_PER_USER_PER_DAY) continue;
+      // A published sighting can be corrected after the seven days, but cannot move to another date before them.
+      const observedOn = isTombstone(change) ? null : change.observedOn;
+      const hasPublicDate =
+        observedOn !== null && (observedOn >= firstRecentDate || observedOn === published?.observedOn);
+      const sighting = hasPublicDate ? this.createPublicSighting(user.id, change) : null;
+      if (sighting) sightings.push(sighting);
+      if (sighting && !published) sharedCount += 1;
+      if (published && !sighting) withdrawnIds.push(published.id);
     }
 
     await this.ingestion.withdrawSightings(transaction, withdrawnIds);
@@ -60,16 +59,19 @@ export class SharingService {
   }
 
   async withdrawAllSightings(transaction: EntityManager, userId: string): Promise<void> {
-    const publishedIds = await this.getSightingIdsByObservationId(transaction, userId);
-    await this.ingestion.withdrawSightings(transaction, [...publishedIds.values()]);
+    const publishedSightings = await this.getSightingsByObservationId(transaction, userId);
+    await this.ingestion.withdrawSightings(
+      transaction,
+      Array.from(publishedSightings.values(), ({ id }) => id),
+    );
   }
 
-  private async getSightingIdsByObservationId(transaction: EntityManager, reporterId: string) {
+  private async getSightingsByObservationId(transaction: EntityManager, reporterId: string) {
     const sightings = await transaction.find(Sighting, {
-      select: { id: true, observationId: true },
+      select: { id: true, observationId: true, observedOn: true },
       where: { reporterId },
     });
-    return new Map(sightings.map(({ id, observationId }) => [observationId, id]));
+    return new Map(sightings.map((sighting) => [sighting.observationId, sighting]));
   }
 
   /** Returns what others may see of an observation, or null if it must stay private. It holds no user-typed text. */
@@ -102,8 +104,4 @@ export class SharingService {
     const nearestPlace = this.catalog.findNearestPlace(gridPoint);
     return nearestPlace && { ...gridPoint, name: nearestPlace.name };
   }
-}
-
-function isOnOrAfter(change: ObservationRecord | Tombstone, firstDate: string): boolean {
-  return !isTombstone(change) && change.observedOn !== null && change.observedOn >= firstDate;
 }

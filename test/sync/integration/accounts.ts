@@ -212,6 +212,37 @@ export function describeAccountBoundaries(getApiUrl: () => string): void {
       assert.deepEqual(await tablet.container.database.query('SELECT id FROM observations'), []);
     });
 
+    async function deleteAccountWithUnsyncedTablet() {
+      const scenario = await createScenario();
+      const { phone, tablet, saveSyncedObservation } = scenario;
+      await saveSyncedObservation({ note: 'synced' });
+      await tablet.records.deleteObservations([(await saveSyncedObservation({ note: 'deleted' })).id]);
+      await saveObservation(tablet, { note: 'unsynced' });
+      await tablet.records.saveLists([createListInput()]);
+      await phone.account.deleteAccount();
+      await tablet.sync.syncNow();
+      return scenario;
+    }
+
+    it("uploads another device's unsynced records, and only those, when the address signs in again", async () => {
+      const { email, tablet, startSignedInDevice } = await deleteAccountWithUnsyncedTablet();
+
+      await tablet.signIn(email);
+      await tablet.completeSync();
+
+      const newDevice = await startSignedInDevice();
+      assert.deepEqual([listNotes(newDevice), newDevice.records.lists.length], [['unsynced'], 1]);
+    });
+
+    it('leaves no row of the deleted account once the address has signed in and out again', async () => {
+      const { email, tablet } = await deleteAccountWithUnsyncedTablet();
+
+      await tablet.signIn(email);
+      await tablet.account.signOut({ discardsUnsynced: false });
+
+      assert.equal(await countAccountRows(tablet), 0);
+    });
+
     it('keeps everything when the server is unreachable', async () => {
       const { phone, saveSyncedObservation } = await createScenario();
       await saveSyncedObservation();

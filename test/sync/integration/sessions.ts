@@ -77,6 +77,29 @@ export function describeSessions(getApiUrl: () => string): void {
       assert.deepEqual(phone.account.forcedSignOut, { email, unsyncedCount: 1, isAcknowledged: false });
     });
 
+    it('signs out to guest when the API refuses the retry after a refresh', async () => {
+      const { phone } = await createScenario();
+
+      await phone.syncThrough(
+        interceptRefresh(
+          phone,
+          runInFlight(() => phone.revokeSession()),
+        ),
+      );
+
+      assert.equal(phone.records.userId, null);
+    });
+
+    it("stays signed in when the retry after a refresh gets a proxy's status 401", async () => {
+      const { phone } = await createScenario();
+
+      await phone.syncThrough((request, send) =>
+        request.url === '/sync' ? respondWithStatus(401)(request, send) : send(),
+      );
+
+      assert.notEqual(phone.records.userId, null);
+    });
+
     it('does not store tokens that arrive after a sign-out', async () => {
       const { phone } = await createScenario();
       const signOut = () => phone.account.signOut({ discardsUnsynced: true });

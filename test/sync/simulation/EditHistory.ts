@@ -1,5 +1,8 @@
 import assert from 'node:assert/strict';
 
+/** A slow response shifts a clock sample. This is above the slowest simulated one, and below the smallest skew. */
+const LATENCY_TOLERANCE_MS = 30_000;
+
 export interface Edit {
   recordId: string;
   /** Unique to this edit. Null for a deletion. */
@@ -13,11 +16,28 @@ export interface Edit {
 export class EditHistory {
   private readonly edits: Edit[] = [];
   private readonly replacedLabels = new Set<string>();
+  private readonly syncedTimesByLabel = new Map<string, number>();
 
   /** `replacedLabel` is the version that the device showed when the edit was made. */
   addEdit(edit: Edit, replacedLabel: string | undefined): void {
     this.edits.push(edit);
     if (replacedLabel !== undefined) this.replacedLabels.add(replacedLabel);
+  }
+
+  addSyncedVersion(label: string, updatedAt: string): void {
+    this.syncedTimesByLabel.set(label, Date.parse(updatedAt));
+  }
+
+  /** Asserts that each synced edit has its true time, also one that a later edit has replaced. */
+  assertEditTimes(): void {
+    for (const edit of this.edits) {
+      const syncedMs = edit.label === null ? undefined : this.syncedTimesByLabel.get(edit.label);
+      if (syncedMs === undefined) continue;
+      assert.ok(
+        syncedMs >= edit.earliestMs - LATENCY_TOLERANCE_MS && syncedMs <= edit.latestMs + LATENCY_TOLERANCE_MS,
+        `updatedAt ${syncedMs} is outside the range of the edit ${JSON.stringify(edit)}.`,
+      );
+    }
   }
 
   /** In order of creation. */

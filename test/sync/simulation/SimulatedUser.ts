@@ -13,11 +13,15 @@ export function createRecordId(kind: 'observation' | 'list'): string {
 }
 
 /** Each edit stores a unique label: in an observation's `note`, and in a list's `siteId`. */
-export function readLabels({ records }: TestDevice): Map<string, string> {
-  return new Map([
-    ...records.observations.map(({ id, note }) => [id, note] as const),
-    ...records.lists.map(({ id, siteId }) => [id, siteId ?? ''] as const),
-  ]);
+function listLabelledRecords({ records }: TestDevice) {
+  return [
+    ...records.observations.map((observation) => ({ ...observation, label: observation.note })),
+    ...records.lists.map((list) => ({ ...list, label: list.siteId ?? '' })),
+  ];
+}
+
+export function readLabels(device: TestDevice): Map<string, string> {
+  return new Map(listLabelledRecords(device).map(({ id, label }) => [id, label]));
 }
 
 /** Edits records on one device, and enters each edit in the history. */
@@ -25,7 +29,7 @@ export class SimulatedUser {
   lastDeletedId: string | null = null;
   private editsSinceSync: Edit[] = [];
   private lastSyncMs = 0;
-  private wasClockSet = false;
+  private clockChangeCount = 0;
 
   constructor(
     readonly device: TestDevice,
@@ -56,18 +60,28 @@ export class SimulatedUser {
 
   setClock(skewMs: number): void {
     this.device.clockSkewMs = skewMs;
-    this.wasClockSet = true;
+    this.clockChangeCount += 1;
   }
 
-  /** Once the clock was set, all that can be known of an edit's time is that it lies between two syncs. */
+  recordSyncedVersions(): void {
+    for (const { label, updatedAt, syncState } of listLabelledRecords(this.device)) {
+      if (syncState === 'synced') this.history.addSyncedVersion(label, updatedAt);
+    }
+  }
+
+  /**
+   * After one clock change between two syncs, an edit may get any time from its true time to the second sync. After
+   * several, or without a first sync, it may also get an earlier time.
+   */
   recordCompletedSync(): void {
-    for (const edit of this.wasClockSet ? this.editsSinceSync : []) {
-      edit.earliestMs = Math.min(edit.earliestMs, this.lastSyncMs);
+    const mayBeEarlier = this.clockChangeCount > 1 || this.lastSyncMs === 0;
+    for (const edit of this.clockChangeCount > 0 ? this.editsSinceSync : []) {
+      if (mayBeEarlier) edit.earliestMs = Math.min(edit.earliestMs, this.lastSyncMs);
       edit.latestMs = this.clock.timeMs;
     }
     this.editsSinceSync = [];
     this.lastSyncMs = this.clock.timeMs;
-    this.wasClockSet = false;
+    this.clockChangeCount = 0;
   }
 
   private addEdit(recordId: string, label: string | null, earliestMs: number): void {

@@ -4,7 +4,7 @@ import { readUserRecords, type UserRecords } from '@/services/database/records';
 
 import { createEmail, expireAccessToken, interceptFirstUpload, runInFlight } from '../support/scenario';
 import { dropRequest, dropResponse, type Interceptor, TestDevice } from '../support/TestDevice';
-import { VirtualClock } from '../support/VirtualClock';
+import { HOUR_MS, VirtualClock } from '../support/VirtualClock';
 import { EditHistory } from './EditHistory';
 import { createRecordId, readLabels, SimulatedUser } from './SimulatedUser';
 import { CLOCK_SKEWS_MS, createPlan, DEVICE_COUNT, type Step, type StepKind } from './steps';
@@ -42,6 +42,7 @@ export async function runSimulation(apiUrl: string, seed: number): Promise<void>
     await signInIfGuest(user);
     await user.device.completeSync();
     user.recordCompletedSync();
+    user.recordSyncedVersions();
   }
 
   async function syncThrough(user: SimulatedUser, interceptor: Interceptor) {
@@ -99,6 +100,14 @@ export async function runSimulation(apiUrl: string, seed: number): Promise<void>
     },
     restart: (user) => user.device.start(),
     setClock: async (user, { selector }) => user.setClock(CLOCK_SKEWS_MS[selector % CLOCK_SKEWS_MS.length]!),
+    // Random steps seldom put edits on both sides of a single clock change, which is the hardest case to correct.
+    async editAroundClockChange(user, step) {
+      await completeSync(user);
+      for (const kind of ['create', 'setClock', 'create', 'sync'] as const) {
+        clock.advanceTime(2 * HOUR_MS);
+        await stepActions[kind](user, step);
+      }
+    },
     async forceSignOut(user) {
       if (isGuest(user)) return;
       await user.device.revokeSession();
@@ -114,6 +123,7 @@ export async function runSimulation(apiUrl: string, seed: number): Promise<void>
     clock.advanceTime(step.delayMs);
     await stepActions[step.kind](user, step);
     await assertMemoryEqualsSqlite(user.device);
+    user.recordSyncedVersions();
   }
 
   const newDevice = await new TestDevice(apiUrl, clock).start();
@@ -125,6 +135,7 @@ export async function runSimulation(apiUrl: string, seed: number): Promise<void>
   }
   const { lists } = newDevice.records;
   assert.equal(new Set(lists.map(({ name }) => name)).size, lists.length, 'List names must be unique.');
+  history.assertEditTimes();
   history.assertFinalState(readLabels(newDevice));
 
   for (const device of [newDevice, ...users.map((user) => user.device)]) await device.releaseDatabase();

@@ -19,6 +19,7 @@ const STEP_WEIGHTS = {
   syncWithExpiredToken: 1,
   restart: 1,
   setClock: 2,
+  editAroundClockChange: 2,
   forceSignOut: 1,
 };
 

@@ -10,6 +10,18 @@ export const MAX_ALERT_RADIUS_KM = 100;
 
 const alertIdSchema = z.string().regex(/^\d{1,18}$/);
 
+const pushTokenSchema = z
+  .string()
+  .regex(/^[ -~]{1,1024}$/)
+  .nullable();
+
+/** The languages of the session's push messages. Both are Swedish until set, and an omitted one stays as it is. */
+const pushLanguageFields = { language: languageSchema.optional(), speciesNameLanguage: languageSchema.optional() };
+
+export const pushRegistrationSchema = z
+  .object({ pushToken: pushTokenSchema, ...pushLanguageFields })
+  .meta({ id: 'PushRegistration' });
+
 export const alertSettingsSchema = z
   .object({
     enabled: z.boolean(),
@@ -17,19 +29,23 @@ export const alertSettingsSchema = z
     homeLat: latitudeSchema.nullable(),
     homeLng: longitudeSchema.nullable(),
     radiusKm: z.int().min(10).max(MAX_ALERT_RADIUS_KM),
-    pushToken: z
-      .string()
-      .regex(/^[ -~]{1,1024}$/)
-      .nullable()
-      .describe('Belongs to the calling session. The other fields belong to the account.'),
+    pushToken: pushTokenSchema.describe('Belongs to the calling session. The other fields belong to the account.'),
   })
   .meta({ id: 'AlertSettings' });
 
 export const alertSettingsUpdateSchema = alertSettingsSchema
-  .extend({ language: languageSchema.optional() })
+  .extend(pushLanguageFields)
   .refine(({ homeLat, homeLng }) => (homeLat === null) === (homeLng === null), 'homeLat and homeLng must both be set')
   .refine(({ enabled, homeLat }) => !enabled || homeLat !== null, 'enabled requires homeLat and homeLng')
   .meta({ id: 'AlertSettingsUpdate' });
+
+const pushStatusSchema = z
+  .enum(['pending', 'delivered', 'failed'])
+  .describe(
+    "The state of the alert's push message to the calling session, and absent when none was or will be sent. " +
+      '`delivered` means that the gateway accepted it. A failed message is not retried.',
+  )
+  .meta({ id: 'PushStatus' });
 
 const alertEventSchema = z
   .object({
@@ -43,6 +59,7 @@ const alertEventSchema = z
     placeName: z.string(),
     sentAt: z.iso.datetime(),
     read: z.boolean(),
+    pushStatus: pushStatusSchema.optional(),
   })
   .meta({ id: 'AlertEvent' });
 
@@ -56,6 +73,7 @@ export const markReadRequestSchema = z
   .object({ ids: createBoundedArraySchema(alertIdSchema, 1000) })
   .meta({ id: 'MarkReadRequest' });
 
+export type PushRegistration = z.infer<typeof pushRegistrationSchema>;
 export type AlertSettingsDto = z.infer<typeof alertSettingsSchema>;
 export type AlertSettingsUpdate = z.infer<typeof alertSettingsUpdateSchema>;
 export type AlertEventDto = z.infer<typeof alertEventSchema>;

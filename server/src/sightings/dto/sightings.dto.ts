@@ -6,7 +6,7 @@ export const MAX_FEED_DAY_COUNT = 30;
 export const sightingsQuerySchema = z.object({
   lat: createNumericTextSchema(latitudeSchema),
   lng: createNumericTextSchema(longitudeSchema),
-  radiusKm: createNumericTextSchema(z.number().positive().max(100)),
+  radiusKm: createNumericTextSchema(z.number().min(0.001).max(100)),
   days: createNumericTextSchema(z.int().min(1).max(MAX_FEED_DAY_COUNT))
     .optional()
     .describe('Number of calendar days in Sweden, today included. Defaults to 7.'),

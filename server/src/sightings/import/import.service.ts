@@ -11,7 +11,7 @@ import { readOccurrences } from './read-occurrences.js';
 
 const BATCH_SIZE = 2000;
 /** An occurrence that is skipped for one of these reasons retracts an earlier import of it. */
-const RETRACTING_REASONS = new Set<SkipReason>(['absent', 'uncertain', 'hybrid']);
+const RETRACTING_REASONS = new Set<SkipReason>(['absent', 'uncertain', 'hybrid', 'unknown species']);
 
 export interface ImportReport {
   acceptedCount: number;
@@ -38,9 +38,7 @@ export class ImportService {
       await acquireAdvisoryLock(transaction, 'bulkSightings');
       const retractedIds = new Set<string>();
       const batches = this.readBatches(openInput(), report, retractedIds);
-      const result = await this.ingestion.ingestSightings(transaction, batches);
-      await this.ingestion.withdrawSightings(transaction, [...retractedIds]);
-      return result;
+      return this.ingestion.ingestSightings(transaction, batches, retractedIds);
     });
     await this.pushDispatcher.sendAlerts(newAlerts);
     return { ...report, changedCount, alertCount: newAlerts.reduce((sum, alerts) => sum + alerts.alertCount, 0) };

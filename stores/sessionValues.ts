@@ -1,19 +1,8 @@
-import type { Language } from '@/lib/catalog/types';
-import { resolveLanguage } from '@/lib/language';
 import type { Session } from '@/services/api/Session';
 import { readStoredValue, writeStoredValue } from '@/services/database/storedValues';
 
 import type { Container } from './container';
-import { createSessionStore } from './sessionStore';
-import { createSettingsStore } from './settingsStore';
-
-export function getSession({ resolve }: Container): Session | null {
-  return resolve(createSessionStore).getState().session;
-}
-
-export function getLanguage({ adapters, resolve }: Container): Language {
-  return resolveLanguage(resolve(createSettingsStore).getState().settings.language, adapters.system.getLocales());
-}
+import { getSession } from './sessionStore';
 
 /**
  * Replaces the account's stored value under `key` in one transaction, and resolves to the previous value. Once `session`
