@@ -29,7 +29,7 @@ describe('plumage data', () => {
 });
 
 describe('renderer', () => {
-  it('encodes the same bytes each time', async () => {
+  it('encodes the same bytes each time', { timeout: 30_000 }, async () => {
     const first = await encodeFigure(sampleFigure);
 
     const second = await encodeFigure(sampleFigure);

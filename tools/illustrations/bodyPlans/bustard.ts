@@ -10,7 +10,7 @@ export const bustard: BodyPlan = {
   legs: {
     joints: ['456,480 466,572 432,686', '514,480 544,570 540,696'],
     thickness: 16,
-    foot: 'wading',
+    foot: 'running',
     toeLength: 44,
     thighWidth: 54,
   },

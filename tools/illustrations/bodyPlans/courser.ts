@@ -9,7 +9,7 @@ export const courser: BodyPlan = {
   legs: {
     joints: ['428,396 432,520 386,654', '470,396 506,516 520,664'],
     thickness: 10,
-    foot: 'wading',
+    foot: 'running',
     toeLength: 40,
     thighWidth: 36,
   },

@@ -43,3 +43,21 @@ export const narrowWingedHarrierInFlight: BodyPlan = {
     },
   ],
 };
+
+export const pointedWingedHarrierInFlight: BodyPlan = {
+  ...harrierInFlight,
+  spreadWings: [
+    {
+      leadingEdge: '286,430 254,350 wrist:214,258 204,140 214,10',
+      trailingEdge: '410,440 376,340 wrist:328,226 290,116 214,10',
+      surface: 'under',
+      layer: 'behind',
+    },
+    {
+      leadingEdge: '300,452 328,350 wrist:390,218 540,112 730,20',
+      trailingEdge: '462,468 498,376 wrist:556,262 650,152 730,20',
+      surface: 'upper',
+      layer: 'front',
+    },
+  ],
+};

@@ -9,7 +9,7 @@ export const lapwing: BodyPlan = {
   legs: {
     joints: ['450,462 464,550 430,662', '504,462 536,548 532,672'],
     thickness: 11,
-    foot: 'wading',
+    foot: 'running',
     toeLength: 52,
     thighWidth: 42,
   },

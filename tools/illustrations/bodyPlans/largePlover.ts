@@ -9,7 +9,7 @@ export const largePlover: BodyPlan = {
   legs: {
     joints: ['452,450 466,544 436,664', '504,450 536,544 534,674'],
     thickness: 11,
-    foot: 'wading',
+    foot: 'running',
     toeLength: 52,
     thighWidth: 42,
   },

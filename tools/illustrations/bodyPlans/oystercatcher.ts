@@ -9,7 +9,7 @@ export const oystercatcher: BodyPlan = {
   legs: {
     joints: ['466,446 480,526 446,630', '524,446 556,524 550,640'],
     thickness: 15,
-    foot: 'wading',
+    foot: 'running',
     toeLength: 54,
     thighWidth: 48,
   },

@@ -9,7 +9,7 @@ export const smallPlover: BodyPlan = {
   legs: {
     joints: ['440,460 456,532 420,632', '496,460 530,530 524,642'],
     thickness: 11,
-    foot: 'wading',
+    foot: 'running',
     toeLength: 52,
     thighWidth: 42,
   },

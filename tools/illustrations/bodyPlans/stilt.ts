@@ -9,7 +9,7 @@ export const stilt: BodyPlan = {
   legs: {
     joints: ['456,300 466,498 420,690', '492,300 530,494 528,700'],
     thickness: 8,
-    foot: 'wading',
+    foot: 'running',
     toeLength: 42,
     thighWidth: 26,
   },

@@ -9,7 +9,7 @@ export const stoneCurlew: BodyPlan = {
   legs: {
     joints: ['462,424 474,544 442,680', '510,424 542,542 542,690'],
     thickness: 14,
-    foot: 'wading',
+    foot: 'running',
     toeLength: 46,
     thighWidth: 42,
   },

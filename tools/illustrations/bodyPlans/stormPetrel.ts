@@ -19,12 +19,5 @@ export const stormPetrel: BodyPlan = {
     },
   ],
   tail: { base: [556, 422], tip: [722, 420], width: 50, tipWidth: 100, shape: 'square', spread: true },
-  legs: {
-    joints: ['440,460 484,504 476,562', '474,456 526,496 532,554'],
-    thickness: 7,
-    foot: 'webbed',
-    toeLength: 44,
-    thighWidth: 30,
-  },
   setting: 'flight',
 };

@@ -40,12 +40,8 @@ export function drawBill(canvas: Canvas, figure: Figure, anatomy: Anatomy) {
   ];
   const upper = [...parseSpline(outline.culmen), ...cuttingEdge.toReversed(), gape, ...upperBase].map(frame);
   const lowerBase: Point = [-0.14 * depthUnit, 0.46];
-  const lower = [
-    gape,
-    ...cuttingEdge.filter(([x]) => x < 0.7),
-    ...parseSpline(outline.lowerEdge).reverse(),
-    lowerBase,
-  ].map(frame);
+  const lowerCuttingEdge = cuttingEdge.filter(([x]) => x < 0.7);
+  const lower = [gape, ...lowerCuttingEdge, ...parseSpline(outline.lowerEdge).reverse(), lowerBase].map(frame);
   canvas.silhouette.push(upper, lower);
   const lineColor = isDark(color) ? lighten(color, 0.35) : darken(color, 0.65);
   const shading = canvas.createGradient(frame([0.3, -0.5]), frame([0.3, 0.55]), [
@@ -63,11 +59,12 @@ export function drawBill(canvas: Canvas, figure: Figure, anatomy: Anatomy) {
       .join('') +
     fillPolygons([upper], shading) +
     fillPolygons([lower], shading);
+  const visibleCuttingEdge = outline.isCrossed ? lowerCuttingEdge : cuttingEdge.slice(0, -2);
+  const mandibles = [fillPolygons([lower], lowerColor), fillPolygons([upper], color)];
   const svg = [
-    fillPolygons([lower], lowerColor),
-    fillPolygons([upper], color),
+    ...(outline.isCrossed ? mandibles.toReversed() : mandibles),
     canvas.clip(overlay, [upper, lower]),
-    strokeLines([[gape, ...cuttingEdge.slice(0, -2)].map(frame)], lineColor, 1.1, 0.8),
+    strokeLines([[gape, ...visibleCuttingEdge].map(frame)], lineColor, 1.1, 0.8),
     fillPolygons(nostril, '#15110e', 0.6),
   ].join('');
   return { svg, surface };

@@ -16,8 +16,8 @@ import type { Figure, FrameName, Point } from './types';
 export const FIGURE_SIZE = { width: 900, height: 675 };
 const MARGIN = 26;
 /** Lies between the card colours of the two themes, so that it separates both white and black plumage. */
-const CONTOUR_COLOR = '#97a1a6';
-const CONTOUR_WIDTH = 3.2;
+const CONTOUR = { color: '#97a1a6', width: 3.2 };
+const BOLD_CONTOUR = { color: '#c5cdd1', width: 7 };
 
 export const getFigureKey = ({ speciesId, plumage }: Figure) => `${speciesId}-${plumage}`;
 
@@ -73,7 +73,8 @@ export function drawFigure(figure: Figure, showsGrids = false): string {
   const { waterline = Infinity } = plan;
   const visiblePoints = canvas.silhouette.flat().filter(([, y]) => y <= waterline);
   const { scale, transform } = fitToCanvas(getBounds([...visiblePoints, ...setting.extent]));
-  const contour = `<path d="${formatPolygons(canvas.silhouette)}" fill="none" stroke="${CONTOUR_COLOR}" stroke-width="${CONTOUR_WIDTH / scale}" stroke-opacity="0.85"/>`;
+  const { color, width } = figure.hasBoldContour ? BOLD_CONTOUR : CONTOUR;
+  const contour = `<path d="${formatPolygons(canvas.silhouette)}" fill="none" stroke="${color}" stroke-width="${width / scale}" stroke-opacity="0.85"/>`;
   const bird = contour + parts.join('');
   const aboveWater: Point[] = [
     [3000, -2000],

@@ -22,17 +22,23 @@ const GRIPPING_TOES = [
   '0,0 -0.16,0.16 -0.2,0.4',
   '0,0 0.3,0.04 0.5,0.24',
 ];
+const FRONT_TOES = ['0,0 -0.4,-0.04 -0.78,-0.1', '0,0 -0.5,0.06 -1,0.08', '0,0 -0.3,0.15 -0.66,0.25'];
+const CLIMBING_TOES = ['0,0 -0.02,-0.5 -0.14,-0.95', '0,0 -0.28,-0.38 -0.62,-0.66', '0,0 -0.36,0.2 -0.76,0.46'];
+const GROUND_FOOT_TYPES: FootType[] = ['wading', 'running', 'webbed'];
 /** Toes from the foot joint, in toe lengths. */
 const TOES: Record<FootType, PointList[]> = {
   perching: GRIPPING_TOES,
   talons: GRIPPING_TOES,
-  wading: ['0,0 -0.4,-0.04 -0.78,-0.1', '0,0 -0.5,0.06 -1,0.08', '0,0 -0.3,0.15 -0.66,0.25', '0,0 0.16,0.03 0.34,0.05'],
+  wading: [...FRONT_TOES, '0,0 0.16,0.03 0.34,0.05'],
+  running: FRONT_TOES,
   webbed: ['0,0 -0.42,-0.05 -0.82,-0.1', '0,0 -0.5,0.05 -1,0.1', '0,0 -0.3,0.16 -0.66,0.3'],
-  climbing: [
-    '0,0 -0.12,-0.5 -0.36,-0.9',
-    '0,0 -0.3,-0.3 -0.62,-0.56',
-    '0,0 -0.1,0.4 -0.3,0.76',
-    '0,0 -0.3,0.2 -0.56,0.36',
+  climbing: [...CLIMBING_TOES, '0,0 -0.04,0.3 -0.14,0.6'],
+  threeToedClimbing: CLIMBING_TOES,
+  creeping: [
+    '0,0 0.04,-0.4 0,-0.8',
+    '0,0 -0.16,-0.5 -0.38,-0.92',
+    '0,0 -0.3,-0.26 -0.62,-0.46',
+    '0,0 -0.08,0.34 -0.24,0.66',
   ],
 };
 
@@ -41,7 +47,7 @@ function drawFoot(foot: Point, type: FootType, toeLength: number, thickness: num
   const toeTips = toes.map((toe) => getItem(toe, toe.length - 1));
   const claws = toes.map((toe, index) => {
     const tip = getItem(toeTips, index);
-    const clawLength = toeLength * (type === 'wading' || type === 'webbed' ? 0.08 : 0.24);
+    const clawLength = toeLength * (GROUND_FOOT_TYPES.includes(type) ? 0.08 : 0.24);
     const middle = add(tip, getDirection(getItem(toe, toe.length - 3), tip), clawLength * 0.6);
     return outlineStroke(
       [tip, middle, add(add(middle, subtract(middle, tip), 0.4), [0, clawLength * 0.35])],

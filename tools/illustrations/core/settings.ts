@@ -159,7 +159,7 @@ function drawTrunk(scene: Scene): Setting {
     scene.birdBounds.minY - scene.anchor[1] + 10,
     scene.birdBounds.maxY - scene.anchor[1] + 15,
   ].map(Math.round) as [number, number];
-  const points = `-150,${top - 14}! -125,${top + 6}! -100,${top - 10}! -72,${top + 22}! -22,${top + 150} -6,0 -2,${bottom}! -150,${bottom}! -142,0`;
+  const points = `-130,${top - 14}! -108,${top + 6}! -88,${top - 10}! -62,${top + 22}! -8,${top + 160} 34,0 44,${bottom}! -130,${bottom}! -122,0`;
   return drawBlock(scene, points, '#8d7d6b', [0, 1]);
 }
 

@@ -92,6 +92,8 @@ export interface BillOutline {
   /** Distance that the gape reaches into the face, in bill depths. */
   gape: number;
   nostril?: Point;
+  /** Draws the lower mandible over the upper one. */
+  isCrossed?: boolean;
 }
 export interface Bill {
   shape: BillShapeName | BillOutline;
@@ -111,7 +113,8 @@ export interface Bill {
 }
 
 export type TailShape = 'square' | 'rounded' | 'notched' | 'forked' | 'graduated' | 'pointed' | 'streamers';
-export type FootType = 'perching' | 'wading' | 'webbed' | 'talons' | 'climbing';
+export type FootType =
+  'perching' | 'wading' | 'webbed' | 'running' | 'talons' | 'climbing' | 'threeToedClimbing' | 'creeping';
 export type SettingKind =
   | 'twig'
   | 'conifer'
@@ -217,6 +220,8 @@ export interface Figure {
   /** For the head profile `front`. */
   facialDisc?: { color: Color; rim: Color; brows?: Color; rings?: Color; size?: number };
   marks?: Mark[];
+  /** A wider, paler contour, for plumage close to the card colour of the dark theme. */
+  hasBoldContour?: boolean;
 }
 /** A figure without its key, shared by related species or plumages. */
 export type FigureBase = Omit<Figure, 'speciesId' | 'plumage'>;

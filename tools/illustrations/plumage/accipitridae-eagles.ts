@@ -327,7 +327,7 @@ export const figures: Figure[] = [
     speciesId: 'circaetus-gallicus',
     plumage: 'adult',
     plan: soaringEagle,
-    proportions: { head: 1.18, tailShape: 'square', tailWidth: 0.7, tailLength: 1.15 },
+    proportions: { head: 1.42, neck: 1.1, tailShape: 'square', tailWidth: 0.7, tailLength: 1.15 },
     bill: createHookedBill(0.54, 0.48, '#a9adb0'),
     eye: { iris: '#f3bb1c', size: 1.2, brow: true },
     upperparts: '#f3f0e8',

@@ -1,4 +1,8 @@
-import { harrierInFlight, narrowWingedHarrierInFlight } from '../bodyPlans/harrierInFlight';
+import {
+  harrierInFlight,
+  narrowWingedHarrierInFlight,
+  pointedWingedHarrierInFlight,
+} from '../bodyPlans/harrierInFlight';
 import { hawk } from '../bodyPlans/hawk';
 import type { Figure } from '../core/types';
 import { createHookedBill, RAPTOR_YELLOW } from './shared/raptors';
@@ -290,19 +294,14 @@ export const figures: Figure[] = [
     ...henHarrier,
     speciesId: 'circus-macrourus',
     plumage: 'male',
-    plan: narrowWingedHarrierInFlight,
+    plan: pointedWingedHarrierInFlight,
     proportions: { plumpness: 0.88, tailWidth: 0.85 },
     upperparts: '#c3cbd3',
     underparts: '#fbfbf9',
     regions: { face: '#e9ecee' },
-    wing: {
-      all: '#c7cfd6',
-      primaries: { color: '#c7cfd6', outer: { color: '#1b1b1f', base: '#c7cfd6', baseLength: 0.25 }, outerCount: 4 },
-    },
-    underwing: {
-      all: '#f8f8f6',
-      primaries: { color: '#f8f8f6', outer: { color: '#1b1b1f', base: '#f8f8f6', baseLength: 0.3 }, outerCount: 4 },
-    },
+    wing: { all: '#c7cfd6' },
+    underwing: { all: '#f8f8f6' },
     tail: { color: '#c3cbd3', outer: { color: '#eceeee', bars: '#aab2ba' }, outerCount: 2 },
+    marks: [{ frame: 'wing', polygon: '0.66,0.36! 0.92,0! 1.05,0! 1.05,1! 0.92,0.9!', color: '#1b1b1f' }],
   },
 ];

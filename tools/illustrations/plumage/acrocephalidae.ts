@@ -5,6 +5,7 @@ import type { Figure } from '../core/types';
 import { createWarblerBill } from './shared/bills';
 import { head } from './shared/marks';
 import { createBoldStreaks, softenEdge } from './shared/paints';
+import { overrideHead } from './shared/planOverrides';
 import { createBodyStreaks, createFringedWing, createPlainUpperparts, createSupercilium } from './shared/songbirds';
 
 const WHITE = '#faf7ee';
@@ -60,15 +61,15 @@ export const figures: Figure[] = [
   },
   {
     ...HIPPOLAIS_BASE,
-    ...createPlainUpperparts('#b0a48c', '#8b7f68', '#b9ae97'),
+    ...createPlainUpperparts('#b8a382', '#a08c6c', '#b8a382'),
     speciesId: 'iduna-rama',
     plan: { ...hippolaisWarbler, head: { ...hippolaisWarbler.head, profile: 'flat' } },
-    proportions: { wingProjection: 0.14, wingLength: 0.86, tailLength: 1.15, plumpness: 0.93 },
-    bill: createWarblerBill(0.7, 0.19, '#ebcba8', 0.12),
+    proportions: { wingProjection: 0.1, wingLength: 0.8, tailLength: 1.25, plumpness: 0.9, tailLift: 10 },
+    bill: createWarblerBill(0.66, 0.17, '#ebcba8', 0.28),
     legs: { color: '#b3a090' },
     underparts: '#f6f2e8',
     tail: { color: '#8b7f68', edge: '#b0a48c', outer: '#eee8da' },
-    marks: [createSupercilium(WHITE, 0.15, 0.15)],
+    marks: [createSupercilium(WHITE, 0.42, 0.17)],
   },
   {
     ...HIPPOLAIS_BASE,
@@ -143,7 +144,8 @@ export const figures: Figure[] = [
     wing: createFringedWing('#29221b', '#d8b873', '#a98c54', 3.8),
     tail: { color: '#4e3e2a', edge: '#c5a364' },
     marks: [
-      createSupercilium('#f4e2ac', 0.85, 0.25),
+      head.drawStroke('-0.95,-0.3 -0.45,-0.66 0.15,-0.76 0.85,-0.52', 0.2, '#f4e2ac'),
+      createSupercilium('#f4e2ac', 0.85, 0.19),
       head.drawStroke('-0.3,-0.13 0.2,-0.11 0.7,0.02', 0.14, '#5a452c'),
       createBodyStreaks([2, 0.55, 4.4, 0.8], '#4a3a28', 0.8, 0.6),
     ],
@@ -202,20 +204,20 @@ export const figures: Figure[] = [
   },
   {
     ...BASE,
-    ...createPlainUpperparts('#938a62', '#5f583f', '#a69d74'),
+    ...createPlainUpperparts('#94845f', '#5f583f', '#a89972'),
     speciesId: 'acrocephalus-palustris',
-    plan: { ...reedWarbler, head: { ...reedWarbler.head, profile: 'round', stretch: 1.04 } },
+    plan: overrideHead(reedWarbler, { stretch: 1.06 }),
     setting: 'twig',
-    bill: createWarblerBill(0.64, 0.24, '#e8c898', 0.08),
+    bill: createWarblerBill(0.7, 0.25, '#e8c898', 0.08),
     legs: { color: '#d6b388' },
     proportions: { wingProjection: 0.29, wingLength: 1.07, plumpness: 1.06 },
     underparts: '#f3edd3',
     regions: { flanks: '#e2d6a8', throat: WHITE_THROAT },
     wing: {
-      ...createFringedWing('#5f583f', '#a69d74', '#938a62', 2.6),
-      primaries: { color: '#4c4634', edge: '#938a62', edgeWidth: 1.2, tip: '#efe9d4', tipLength: 0.025 },
+      ...createFringedWing('#5f583f', '#a89972', '#94845f', 2.6),
+      primaries: { color: '#4c4634', edge: '#94845f', edgeWidth: 1.2, tip: '#efe9d4', tipLength: 0.025 },
     },
-    marks: [createSupercilium('#e9e0bc', -0.05, 0.13)],
+    marks: [createSupercilium('#d6cba4', -0.25, 0.1)],
   },
   {
     ...BASE,
@@ -226,7 +228,7 @@ export const figures: Figure[] = [
     proportions: { wingProjection: 0.24, plumpness: 0.95 },
     underparts: '#f1e5cb',
     regions: { rump: '#b27a3f', flanks: '#ddb983', vent: '#ead3a8', throat: WHITE_THROAT },
-    marks: [createSupercilium('#dfc9a0', -0.1, 0.12)],
+    marks: [createSupercilium('#c9ad80', -0.25, 0.09)],
   },
   {
     ...BASE,

@@ -5,6 +5,8 @@ import { bill, body, head, headFront, planFront } from './shared/marks';
 import { BLACK, createPattern, sharpenEdge, softenEdge, WHITE } from './shared/paints';
 
 const MURRE_BROWN = '#40342e';
+/** The ring separates the eye from a blackish head. */
+const DARK_EYE = { iris: '#6a4528', ring: '#8c847d', ringWidth: 0.24, size: 1.15 };
 const DARK_LEGS = { color: '#2a2727' };
 
 const PUFFIN_BILL: BillOutline = {
@@ -52,9 +54,9 @@ const commonMurre: Figure = {
     createAukHood(MURRE_BROWN, 1.7),
     body.fillBox([3.3, 0.5, 4.9, 0.7], createPattern(undefined, 'streaks', MURRE_BROWN, { density: 0.7 })),
     SECONDARY_BAR,
-    head.drawStroke('-0.22,-0.13 0.2,-0.02 0.6,0.26', [0.05, 0.04, 0.01], sharpenEdge(WHITE)),
+    head.drawStroke('-0.22,-0.13 0.2,-0.02 0.6,0.26', [0.04, 0.03, 0.01], sharpenEdge('#2a211d')),
   ],
-  eye: { ring: WHITE, ringWidth: 0.22 },
+  eye: DARK_EYE,
 };
 
 const RAZORBILL_BAND = bill.drawStroke('0.52,-0.6 0.62,0 0.56,0.56', [5, 6, 5], WHITE);
@@ -64,7 +66,7 @@ const razorbill: Figure = {
   plan: standingAuk,
   proportions: { head: 1.14, neck: 0.9, tailLength: 1.4, tailShape: 'pointed', tailLift: 8 },
   bill: { shape: RAZORBILL_BILL, length: 0.98, depth: 0.58, color: BLACK },
-  eye: { iris: '#3a2a20' },
+  eye: DARK_EYE,
   legs: DARK_LEGS,
   upperparts: BLACK,
   underparts: WHITE,
@@ -84,7 +86,7 @@ const blackGuillemot: Figure = {
   plumage: 'summer',
   plan: guillemot,
   bill: { shape: 'dagger', length: 0.98, depth: 0.32, color: BLACK },
-  eye: { iris: '#3a2a20' },
+  eye: DARK_EYE,
   legs: { color: '#e5301f' },
   upperparts: '#1f1d1f',
   underparts: '#232022',
@@ -101,7 +103,7 @@ const littleAuk: Figure = {
   plumage: 'winter',
   plan: auklet,
   bill: { shape: 'stout', length: 0.34, depth: 0.3, color: BLACK },
-  eye: { iris: '#3a2a20' },
+  eye: DARK_EYE,
   legs: DARK_LEGS,
   upperparts: BLACK,
   underparts: WHITE,
@@ -122,7 +124,6 @@ export const figures: Figure[] = [
     ...commonMurre,
     plumage: 'winter',
     plan: swimmingAuk,
-    eye: {},
     marks: [
       WINTER_CHEEK,
       head.drawStroke('-0.4,-0.1 0.15,0.04 0.6,0.42', [0.16, 0.1, 0.03], MURRE_BROWN),
@@ -135,7 +136,7 @@ export const figures: Figure[] = [
     plan: standingAuk,
     proportions: { head: 1.08, neck: 0.94, plumpness: 1.06 },
     bill: { shape: 'stout', length: 0.92, depth: 0.42, curve: 0.04, color: BLACK },
-    eye: { iris: '#3a2a20' },
+    eye: DARK_EYE,
     legs: DARK_LEGS,
     upperparts: '#1f1e21',
     underparts: WHITE,
@@ -159,9 +160,9 @@ export const figures: Figure[] = [
     speciesId: 'pinguinus-impennis',
     plumage: 'summer',
     plan: standingAuk,
-    proportions: { plumpness: 1.2, wingLength: 0.6, legThickness: 1.25, tailLength: 0.85 },
+    proportions: { plumpness: 1.2, wingLength: 0.46, legThickness: 1.25, tailLength: 0.85 },
     bill: { shape: RAZORBILL_BILL, length: 1.55, depth: 0.66, color: '#222124' },
-    eye: { iris: '#4a3222' },
+    eye: DARK_EYE,
     legs: DARK_LEGS,
     upperparts: '#1f1d1f',
     underparts: WHITE,
@@ -198,14 +199,15 @@ export const figures: Figure[] = [
     proportions: { head: 0.88, neck: 1.15 },
     bill: {
       shape: {
-        culmen: '0,-0.5 0.5,-0.52 0.88,-0.34 1,-0.1',
-        cuttingEdge: '0,0.2 0.6,0.16 1,-0.1',
-        lowerEdge: '0,0.5 0.6,0.46 0.9,0.2 1.02,-0.14',
+        culmen: '0,-0.5 0.45,-0.5 0.8,-0.36 1,-0.14',
+        cuttingEdge: '0,0.16 0.55,0.1 1,-0.14',
+        lowerEdge: '0,0.5 0.45,0.42 0.8,0.14 1.06,-0.26',
         gape: 0.25,
       },
-      length: 0.44,
+      length: 0.56,
       depth: 0.46,
       color: '#e8482a',
+      lowerColor: '#f07a3c',
     },
     eye: { iris: '#f6f4ea' },
     legs: { color: '#9aa6ab' },

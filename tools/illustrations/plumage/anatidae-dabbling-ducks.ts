@@ -13,7 +13,15 @@ import {
   DABBLING_FLANK,
 } from './shared/ducks';
 import { bill, body, head, headBehind, headFront, plan, planBehind, planFront } from './shared/marks';
-import { BLACK, createPattern, createVermiculation, diffuseEdge, softenEdge, WHITE } from './shared/paints';
+import {
+  BLACK,
+  createFaintStreaks,
+  createPattern,
+  createVermiculation,
+  diffuseEdge,
+  softenEdge,
+  WHITE,
+} from './shared/paints';
 import { overrideHead } from './shared/planOverrides';
 
 const DRAKE = { plumage: 'male', plan: dabblingDuck, upperparts: '#a9a9a6', underparts: '#c2c2bf' } as const;
@@ -305,8 +313,7 @@ export const figures: Figure[] = [
       head.fillEllipse([-0.95, -0.05, 0.46, 0.75], WHITE),
       head.fillEllipse([0.2, 0.36, 0.14, 0.12], softenEdge('#dddddd')),
       createStern(WHITE),
-      ...createFlank(DABBLING_FLANK, '#eee2cc'),
-      planFront.fillEllipse([560, 456, 130, 36], diffuseEdge('#d2843c')),
+      ...createFlank(DABBLING_FLANK, createFaintStreaks('#d8904a', '#f2dcb8', 1.2)),
     ],
   },
   {

@@ -1,6 +1,6 @@
 import { standingGoose } from '../bodyPlans/standingGoose';
 import { sampleRange } from '../core/geometry';
-import type { Bill, Figure, Mark, WingPlumage } from '../core/types';
+import type { Bill, FeatherStyle, Figure, Mark, WingPlumage } from '../core/types';
 import { bill, body, head, plan, planFront } from './shared/marks';
 import { BLACK, createPattern, diffuseEdge, softenEdge, WHITE } from './shared/paints';
 import { overrideHead } from './shared/planOverrides';
@@ -24,6 +24,7 @@ const createWing = (color: string, edge: string, primaries = '#38342f'): WingPlu
   tertials: { color, edge, edgeWidth: 2.4 },
   scapulars: { color, edge, edgeWidth: 1.9 },
 });
+const SCALED_FEATHERS: FeatherStyle = { color: '#8b94a2', bands: [[0.8, 0.92, BLACK]], tip: WHITE, tipLength: 0.08 };
 const SLATE_WING: WingPlumage = {
   all: '#33363c',
   coverts: '#969da7',
@@ -105,7 +106,8 @@ const createBellyBars = (count: number) =>
       '#1f1c1a',
     ),
   );
-const createChinstrap = () => head.fillPolygon('0.14,-0.42 0.5,-0.3 0.56,0.3 0.2,1! -0.66,0.8! -0.24,0.26', WHITE);
+const createChinstrap = () =>
+  head.fillPolygon('0.2,-0.42 0.52,-0.3 0.58,0.3 0.36,0.92 -0.3,1.5! -1.3,1.3! -0.8,0.6 -0.2,0.22', WHITE);
 const createBlackNeck = (endX: number) => body.fillBox([-1, -1, endX, 2], BLACK);
 const BRANTA = { plumage: 'adult', plan: standingGoose, legs: BLACK_LEGS, tail: BLACK } as const;
 const WHITE_GOOSE = {
@@ -241,9 +243,9 @@ export const figures: Figure[] = [
       },
       hood: WHITE,
     },
-    wing: SLATE_WING,
+    wing: { ...SLATE_WING, coverts: SCALED_FEATHERS, scapulars: SCALED_FEATHERS },
     tail: WHITE,
-    marks: [...BARRED_BACK, body.fillPolygon('0.1,1.2! 0.3,0.75 1,0.6 1.5,0.45 1.85,0.3! 1.85,1.2!', BLACK)],
+    marks: [body.fillPolygon('0.1,1.2! 0.3,0.75 1,0.6 1.5,0.45 1.85,0.3! 1.85,1.2!', BLACK)],
   },
   {
     ...WHITE_GOOSE,

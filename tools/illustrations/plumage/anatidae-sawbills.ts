@@ -148,7 +148,7 @@ export const figures: Figure[] = [
       createHood('#11261f', 1.6),
       head.fillEllipse([0.2, 0.05, 0.55, 0.4], diffuseEdge('#15523a')),
       plan.fillPolygon('690,380! 860,420! 860,520! 770,490', softenEdge('#969aa0')),
-      ...createFlank(SAWBILL_FLANK, '#fbf0e2'),
+      ...createFlank('330,520! 318,466 356,432 460,432 580,440 690,438 750,462 746,496 720,520!', '#fbf0e2'),
     ],
   },
   {

@@ -327,7 +327,8 @@ export const figures: Figure[] = [
     marks: [
       createEyeMark(-0.56),
       billFront.fillEllipse([0.2, -0.24, 0.22, 0.28], BLACK),
-      ...createFlank(DIVING_FLANK, '#46362c'),
+      ...createFlank(DIVING_FLANK, BLACK),
+      planFront.fillEllipse([530, 462, 150, 40], diffuseEdge('#4e3c30')),
     ],
   },
   {

@@ -1,5 +1,6 @@
 import { swiftFromAbove, swiftFromBelow } from '../bodyPlans/sickleWingedSwift';
 import type { Color, Figure, Mark } from '../core/types';
+import { body } from './shared/marks';
 
 function createRumpBand(startX: number, endX: number): Mark {
   return { frame: 'body', box: [startX, -1, endX, 2], color: '#f7f6f1' };
@@ -25,6 +26,7 @@ const commonSwift: Figure = {
   regions: { throat: { color: '#bdb6ab', edge: 'soft' } },
   wing: { all: '#4a433f', coverts: '#302a27', primaryCoverts: '#38312d' },
   tail: '#38322f',
+  hasBoldContour: true,
 };
 
 const pacificSwift: Figure = {
@@ -113,6 +115,7 @@ export const figures: Figure[] = [
     wing: { all: '#45454a', coverts: '#26272b' },
     tail: '#222a2c',
     marks: [
+      body.fillBox([0.3, 0.58, 1.75, 1.2], '#faf9f4'),
       { frame: 'body', stroke: '4.1,0.08 5,0.2 5.6,0.5 5,0.8 4.1,0.92', width: [4, 22, 34, 22, 4], color: '#faf9f4' },
       { frame: 'body', box: [5.2, -1, 7, 2], color: '#faf9f4' },
       ...createTailSpines('#222a2c'),

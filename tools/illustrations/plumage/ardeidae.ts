@@ -7,7 +7,7 @@ import type { Figure } from '../core/types';
 import { createDaggerBill } from './shared/bills';
 import { body, head, headBehind, headFront, planBehind, planFront } from './shared/marks';
 import { BLACK, createPattern, diffuseEdge, softenEdge, WHITE } from './shared/paints';
-import { overrideHead } from './shared/planOverrides';
+import { overrideHead, overrideLegs } from './shared/planOverrides';
 
 const YELLOW_EYE = { iris: '#ecd03c', size: 1.15 };
 const WHITE_PLUMAGE = {
@@ -29,14 +29,16 @@ const createBreastPlumes = (color: string) =>
       color,
     ),
   );
-const createBackPlumes = (color: string) =>
-  sampleRange(7, (t) =>
+const createBackPlumes = (color: string) => [
+  planFront.fillPolygon('490,312 570,350 650,450 630,478 550,410', { color, edge: 'soft', opacity: 0.8 }),
+  ...sampleRange(12, (t, index) =>
     planFront.drawStroke(
-      `${520 - 50 * t},${318 + 14 * t} ${622 - 56 * t},${410 + 8 * t} ${700 - 76 * t},${520 + 16 * t}`,
-      6,
-      color,
+      `${520 - 30 * t},${320 + 22 * t} ${612 - 46 * t},${382 + 22 * t} ${664 - 56 * t},${450 + 10 * t} ${682 - 66 * t},${492 + 22 * Math.sin(index * 2.3)}`,
+      3,
+      { color, opacity: 0.8 },
     ),
-  );
+  ),
+];
 const FORENECK_STREAKS = body.fillBox(
   [1.15, 0.76, 2.1, 0.88],
   createPattern(undefined, 'streaks', '#1b1e26', { size: 0.55, density: 1.4, weight: 1.5 }),
@@ -132,11 +134,13 @@ export const figures: Figure[] = [
       ...createNeckStripes('#96502a', 15),
       head.drawStroke('-0.7,0.26 0.4,0.44 1.9,0.86', [0.06, 0.26, 0.4, 0.05], BLACK),
     ],
+    proportions: { head: 1.2 },
+    eye: { ...YELLOW_EYE, ring: '#3a2a18', size: 1.2 },
   },
   {
     speciesId: 'botaurus-minutus',
     plumage: 'male',
-    plan: overrideHead(stockyHeron, { tilt: 8 }),
+    plan: overrideLegs(overrideHead(stockyHeron, { tilt: 8 }), { toeLength: 40, thickness: 12 }),
     setting: 'reed',
     proportions: { head: 0.9, plumpness: 0.9, legLength: 0.86 },
     bill: createDaggerBill(1.8, 0.46, '#eab436'),

@@ -220,7 +220,7 @@ export const figures: Figure[] = [
     marks: [
       {
         frame: 'body',
-        box: [1.5, 0.45, 2.15, 1.2],
+        polygon: '1.62,0.42! 1.5,0.75 1.45,1.15! 2.3,1.15! 2.05,0.72',
         color: '#c4834f',
         edge: 'soft',
         pattern: { kind: 'drops', color: '#26201f', size: 0.5, density: 1.5 },

@@ -1,5 +1,8 @@
 import { cuckoo } from '../bodyPlans/cuckoo';
+import { sampleRange } from '../core/geometry';
 import type { Figure } from '../core/types';
+import { body, createUnderpartBars, headFront } from './shared/marks';
+import { softenEdge } from './shared/paints';
 
 const commonCuckoo: Figure = {
   speciesId: 'cuculus-canorus',
@@ -14,12 +17,8 @@ const commonCuckoo: Figure = {
   wing: { all: '#68717e', coverts: '#757f8d', scapulars: '#7b8695', primaries: '#4b4f58' },
   tail: { color: '#434852', notches: '#f1f0ea', barCount: 7, barWidth: 0.14, tip: '#f1f0ea', tipLength: 0.035 },
   marks: [
-    {
-      frame: 'body',
-      box: [2.4, 0.52, 5.8, 1.2],
-      pattern: { kind: 'bars', color: '#35373e', size: 0.85, density: 1.1 },
-    },
-    { frame: 'body', box: [-1, 0.4, 2.4, 2], color: '#9da7b3', edge: 'soft' },
+    ...createUnderpartBars('#35373e', [1.9, 5.2], 23, 4.6, 0.75),
+    body.fillBox([-1, 0.4, 2.3, 2], softenEdge('#9da7b3')),
   ],
 };
 
@@ -41,11 +40,7 @@ export const figures: Figure[] = [
     tail: { color: '#b56c38', bars: '#33261e', barCount: 10, tip: '#f1f0ea', tipLength: 0.035 },
     marks: [
       { frame: 'body', box: [0.3, 0.55, 2.4, 2], color: '#e6c08c', edge: 'soft' },
-      {
-        frame: 'body',
-        box: [0.5, 0.52, 5.8, 1.2],
-        pattern: { kind: 'bars', color: '#3d3129', size: 0.7, weight: 0.9 },
-      },
+      ...createUnderpartBars('#3d3129', [0.6, 5.2], 30, 3.8, 0.75),
     ],
   },
   {
@@ -60,7 +55,7 @@ export const figures: Figure[] = [
     upperparts: '#574f49',
     underparts: '#f6f2e6',
     regions: { breast: '#f1e4bc', throat: '#f0dca4', cap: '#a9afb6' },
-    crest: { color: '#b4bac0', length: 1.35, angle: 14, spread: 24 },
+    crest: { color: '#b4bac0', tip: '#7f868e', length: 1.3, angle: 12, spread: 40, count: 5 },
     wing: {
       all: { color: '#524a45', tip: '#faf8f2', tipLength: 0.07 },
       coverts: { color: '#574f49', tip: '#faf8f2', tipLength: 0.22 },
@@ -68,6 +63,12 @@ export const figures: Figure[] = [
       primaries: '#453e3a',
     },
     tail: { color: '#423d3b', tip: '#faf8f2', tipLength: 0.1 },
-    marks: [],
+    marks: sampleRange(5, (t) =>
+      headFront.drawStroke(
+        `${-0.3 + 0.5 * t},${-0.74 + 0.24 * t} ${0.5 + 0.3 * t},${-0.98 + 0.54 * t} ${1.4 + 0.2 * Math.sin(3 * t)},${-1.26 + t}`,
+        0.1,
+        '#8d949c',
+      ),
+    ),
   },
 ];

@@ -1,6 +1,7 @@
 import { falcon } from '../bodyPlans/falcon';
 import { hawk } from '../bodyPlans/hawk';
 import type { Color, Figure, Mark } from '../core/types';
+import { addRaisedWing } from './shared/planOverrides';
 import { createHookedBill, RAPTOR_YELLOW } from './shared/raptors';
 
 const falconEye = { iris: '#24160e', ring: RAPTOR_YELLOW, ringWidth: 0.22 };
@@ -77,6 +78,7 @@ const redFootedFalcon: Figure = {
   wing: { all: '#3d424b', scapulars: '#3b4049', primaries: '#9aa3ad' },
   tail: '#2c2f36',
   marks: [],
+  hasBoldContour: true,
 };
 
 const merlin: Figure = {
@@ -121,7 +123,11 @@ const hobby: Figure = {
   upperparts: '#414a57',
   underparts: '#f2e9d4',
   regions: { head: '#f8f4e8', vent: '#bd4b27' },
-  wing: { all: '#3e4652', scapulars: '#465060', primaries: '#282c34' },
+  wing: {
+    all: { color: '#363d48', edge: '#6f7a88', edgeWidth: 1.3 },
+    scapulars: { color: '#3b4452', edge: '#6f7a88', edgeWidth: 1.3 },
+    primaries: '#22252c',
+  },
   tail: '#464e5a',
   marks: [
     createHelmet('#23262d'),
@@ -134,6 +140,7 @@ const hobby: Figure = {
       pattern: { kind: 'streaks', color: '#24232a', size: 1.2, weight: 1.7 },
     },
   ],
+  hasBoldContour: true,
 };
 
 const peregrine: Figure = {
@@ -247,7 +254,9 @@ export const figures: Figure[] = [
     regions: { head: '#4a525e', cheek: { color: '#8c96a2', edge: 'soft' }, vent: '#b4532e' },
     wing: { all: '#464e5a', scapulars: '#424a55', primaries: '#6d7681' },
     tail: '#59616c',
-    marks: [{ frame: 'wing', stroke: '0.03,0.14 0.12,0.33 0.3,0.42', width: 18, color: '#f6f6f2' }],
+    marks: [],
+    plan: addRaisedWing(falcon, [500, 290]),
+    underwing: { all: '#33383f', coverts: '#f6f6f2', primaryCoverts: '#f6f6f2' },
   },
   merlin,
   {

@@ -3,6 +3,7 @@ import { pratincole } from '../bodyPlans/pratincole';
 import type { Color, Figure, FigureBase } from '../core/types';
 import { head } from './shared/marks';
 import { BLACK, softenEdge, WHITE } from './shared/paints';
+import { addRaisedWing } from './shared/planOverrides';
 import { createPlainWaderWing, createWaderLegs } from './shared/waders';
 
 const THROAT_OUTLINE = '-0.4,-0.04 -0.2,0.4 -0.3,0.9 -0.8,1.25';
@@ -63,6 +64,8 @@ export const figures: Figure[] = [
     plumage: 'adult',
     ...createPratincole('#746857', '#eadfbc', 0.08),
     proportions: { tailLength: 0.8, legLength: 1.14, wingLength: 1.03 },
+    plan: addRaisedWing(pratincole, [450, 300]),
+    underwing: { all: '#38332f', coverts: '#18171a' },
   },
   {
     speciesId: 'glareola-pratincola',

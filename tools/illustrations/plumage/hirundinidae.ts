@@ -92,7 +92,7 @@ export const figures: Figure[] = [
     speciesId: 'ptyonoprogne-rupestris',
     plumage: 'adult',
     plan: martinInFlight,
-    proportions: { tailShape: 'square', tailLength: 0.8, tailWidth: 1.15, plumpness: 1.05 },
+    proportions: { tailShape: 'square', tailLength: 0.8, tailWidth: 1.15, plumpness: 0.8, head: 0.94 },
     bill: BILL,
     upperparts: '#8a8073',
     underparts: '#cdc1af',

@@ -2,7 +2,7 @@ import { shrike } from '../bodyPlans/shrike';
 import type { Bill, Color, Feathers, Figure, Mark, WingPlumage } from '../core/types';
 import { head } from './shared/marks';
 import { softenEdge } from './shared/paints';
-import { createFringedWing, createSupercilium } from './shared/songbirds';
+import { createFringedWing, createPrimaryPatch, createSupercilium } from './shared/songbirds';
 
 const BLACK = '#18191e';
 const WHITE = '#faf9f5';
@@ -190,12 +190,7 @@ export const figures: Figure[] = [
     regions: { rump: '#b9652f', crown: '#b9713e', flanks: '#f0dcc8' },
     wing: createFringedWing('#40352c', '#bda580', '#98816a', 2.4),
     tail: { color: '#ab5527', edge: '#c87b44' },
-    marks: [
-      PALE_CHEEK,
-      createSupercilium(WHITE, 0.6, 0.24),
-      createMask(BLACK),
-      { frame: 'wing', ellipse: [0.48, 0.33, 0.045, 0.12], color: WHITE },
-    ],
+    marks: [PALE_CHEEK, createSupercilium(WHITE, 0.6, 0.24), createMask(BLACK), createPrimaryPatch(WHITE, 0.09)],
   },
   {
     ...BASE,

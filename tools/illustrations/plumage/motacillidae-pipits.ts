@@ -4,6 +4,7 @@ import type { Color, Figure, Mark, WingPlumage } from '../core/types';
 import { createConicalBill, createThinBill } from './shared/bills';
 import { head } from './shared/marks';
 import { createFaintStreaks, SOFT_BLACK, WARM_WHITE } from './shared/paints';
+import { overrideHead } from './shared/planOverrides';
 import {
   createBarredWing,
   createBreastStreaks,
@@ -26,14 +27,14 @@ const createPipitWing = (edge: Color, barColor: Color): WingPlumage => ({
 const createMalarPatch = (color: Color) =>
   head.drawStroke('-0.9,0.32 -0.5,0.66 -0.05,1.16', [0.02, 0.07, 0.12, 0.28, 0.1], color);
 /** Returns the hind claws, for a plan whose legs are scaled by `legLength`. */
-const createHindClaws = (legLength = 1): Mark[] =>
+const createHindClaws = (legLength = 1, clawLength = 56): Mark[] =>
   (pipit.legs?.joints ?? []).map((joints) => {
     const points = parsePoints(joints);
     const [x, y] = interpolatePoint(getItem(points, 0).point, getItem(points, 2).point, legLength);
     return {
       frame: 'plan',
       layer: 'front',
-      stroke: `${x + 16},${y + 2} ${x + 36},${y + 1} ${x + 56},${y + 6}`,
+      stroke: `${x + 16},${y + 2} ${x + 36},${y + 1} ${x + clawLength},${y + 6}`,
       width: [4, 3, 0.5],
       color: '#8a6c4c',
     };
@@ -333,8 +334,8 @@ export const figures: Figure[] = [
     ...pipitBase,
     speciesId: 'anthus-richardi',
     plumage: 'adult',
-    proportions: { tailLength: 1.12, legThickness: 1.1, legLength: 1.22, neck: 1.14 },
-    bill: createThinBill(0.82, 0.29, '#43362c', '#dab48c'),
+    proportions: { tailLength: 1.2, legThickness: 1.15, legLength: 1.3, neck: 1.12 },
+    bill: { shape: 'stout', length: 0.86, depth: 0.3, curve: 0.03, color: '#43362c', lowerColor: '#dab48c' },
     legs: { color: '#dba876' },
     upperparts: '#9e8154',
     underparts: '#f4ecda',
@@ -347,7 +348,10 @@ export const figures: Figure[] = [
       moustachial: '#5f4a30',
       submoustachial: '#f4ecda',
     },
-    wing: createPipitWing('#cba970', '#e8d4a8'),
+    wing: {
+      ...createPipitWing('#cba970', '#d6b67e'),
+      medianCoverts: { color: '#cba970', center: '#33281d', centerWidth: 0.7 },
+    },
     marks: [
       ...createMantleStreaks('#3a2d20', 8),
       {
@@ -357,15 +361,16 @@ export const figures: Figure[] = [
       },
       createMalarPatch('#33281d'),
       createBroadSupercilium('#f3e7c8', 0.25),
-      ...createHindClaws(1.22),
+      ...createHindClaws(1.3, 84),
     ],
+    plan: overrideHead(pipit, { tilt: 10, profile: 'flat' }),
   },
   {
     ...pipitBase,
     speciesId: 'anthus-godlewskii',
     plumage: 'adult',
-    proportions: { legLength: 1.04, neck: 1.06 },
-    bill: createConicalBill(0.62, 0.25, '#54453a', '#dcb898'),
+    proportions: { legLength: 0.96, tailLength: 0.9 },
+    bill: createConicalBill(0.54, 0.25, '#54453a', '#dcb898'),
     legs: { color: '#dfb084' },
     upperparts: '#a38d64',
     underparts: '#ecdab6',

@@ -1,7 +1,8 @@
 import { smallTit } from '../bodyPlans/smallTit';
 import { tit } from '../bodyPlans/tit';
+import { sampleRange } from '../core/geometry';
 import type { Figure } from '../core/types';
-import { head } from './shared/marks';
+import { head, headFront } from './shared/marks';
 import { sharpenEdge } from './shared/paints';
 import { createFringedWing, createWingBar } from './shared/songbirds';
 
@@ -10,6 +11,17 @@ const WHITE = '#fbfbf7';
 const STUBBY_BILL = { shape: 'thin', length: 0.32, depth: 0.24, color: '#2a2a2e' } as const;
 const BLUE_GRAY_LEGS = { color: '#68788e' };
 const NARROW_EYE_STRIPE = '-1.1,0 -0.36,-0.13 0.3,-0.1 1,0.1';
+
+/** Black feathers with white fringes, from the long recurved ones at the rear to the short ones on the forehead. */
+const CREST_FEATHERS = sampleRange(8, (t) => {
+  const [baseX, baseY] = [0.56 - 1.16 * t, -0.52 - 0.16 * Math.sin(Math.PI * t)];
+  const length = 0.4 + 0.76 * Math.sin(Math.PI * (0.26 + 0.7 * t));
+  const shaft = `${baseX},${baseY} ${baseX + length * 0.42},${baseY - length * 0.46} ${baseX + length * (0.5 + 0.3 * t)},${baseY - length * (1.04 - 0.3 * t)}`;
+  return [
+    headFront.drawStroke(shaft, [0.14, 0.26, 0.2, 0.02], WHITE),
+    headFront.drawStroke(shaft, [0.04, 0.17, 0.13, 0.02], BLACK),
+  ];
+}).flat();
 
 export const figures: Figure[] = [
   {
@@ -123,16 +135,9 @@ export const figures: Figure[] = [
     },
     wing: createFringedWing('#655640', '#968262', '#87745a'),
     tail: { color: '#6f604a', edge: '#968262' },
-    crest: { color: '#22242a', length: 1.1, angle: 58, spread: 12, count: 9, position: [0.14, -0.62] },
+    crest: { color: '#22242a', length: 0.9, angle: 52, spread: 30, count: 5, position: [0.14, -0.62] },
     marks: [
-      {
-        frame: 'head',
-        layer: 'front',
-        polygon: '-0.5,-0.7! 0.1,-1.08 0.74,-1.62! 0.64,-1.05 0.7,-0.54! 0.1,-0.58',
-        color: '#26282e',
-        edge: 'feathered',
-        pattern: { kind: 'scales', color: WHITE, size: 0.6, weight: 1.5 },
-      },
+      ...CREST_FEATHERS,
       head.drawStroke('-0.36,-0.13 0.15,-0.14 0.5,0.04 0.42,0.34 0.05,0.46', [0.1, 0.13, 0.17, 0.14, 0.03], BLACK),
       head.drawStroke('0.92,-0.5 0.98,0.15 0.56,0.72 -0.1,0.92 -0.6,0.86', [0.16, 0.15, 0.13, 0.15, 0.24], BLACK),
     ],

@@ -75,24 +75,24 @@ const CAPERCAILLIE_FAN = sampleRange(15, (t) => {
 const LYRE_TAIL = [
   ...sampleRange(4, (t) =>
     planBehind.drawStroke(
-      `680,370 ${664 + 34 * t},250 ${620 + 44 * t},${160 - 6 * t} ${556 + 30 * t},${150 - 34 * t} ${526 + 6 * t},${196 - 56 * t}`,
-      [34, 36, 30, 22, 6],
+      `${650 + 30 * t},360 ${690 + 30 * t},260 ${690 + 34 * t},${170 - 10 * t} ${646 + 24 * t},${124 - 34 * t} ${594 + 4 * t},${150 - 50 * t}`,
+      [60, 40, 30, 22, 6],
       t < 0.5 ? '#14161e' : '#1d2232',
     ),
   ),
   ...sampleRange(4, (t) =>
     planBehind.drawStroke(
-      `690,390 790,${346 - 44 * t} ${872 + 8 * t},${334 - 54 * t} ${906 + 34 * t},${386 - 60 * t} ${876 + 66 * t},${436 - 36 * t}`,
-      [34, 36, 30, 22, 6],
+      `690,${420 - 40 * t} 790,${376 - 44 * t} ${878 + 8 * t},${356 - 50 * t} ${922 + 30 * t},${400 - 54 * t} ${900 + 58 * t},${452 - 36 * t}`,
+      [60, 40, 30, 22, 6],
       t < 0.5 ? '#14161e' : '#1d2232',
     ),
   ),
-  planBehind.fillPolygon('680,380! 660,190! 770,200 850,290!', '#181a24'),
+  planBehind.fillPolygon('660,400! 716,180! 810,226 880,310!', '#181a24'),
   ...sampleRange(9, (t) =>
-    planFront.drawStroke(
-      `700,392 ${formatPolarPoint(700, 392, 100, 92 - 76 * t)} ${formatPolarPoint(700, 392, 150 + 46 * Math.sin(Math.PI * t), 94 - 78 * t)}`,
-      [14, 34, 42, 38, 8],
-      Math.round(t * 8) % 2 ? WHITE : '#e9ebec',
+    planBehind.drawStroke(
+      `690,390 ${formatPolarPoint(690, 390, 120, 74 - 80 * t)} ${formatPolarPoint(690, 390, 160 + 50 * Math.sin(Math.PI * t), 76 - 84 * t)}`,
+      [14, 38, 48, 42, 8],
+      Math.round(t * 8) % 2 ? WHITE : '#e2e5e7',
     ),
   ),
 ];
@@ -231,9 +231,10 @@ export const figures: Figure[] = [
       scapulars: '#181b28',
       secondaries: { color: '#26242a', base: WHITE, baseLength: 0.52, tip: WHITE, tipLength: 0.05 },
     },
-    tail: '#181a24',
+    tail: WHITE,
     marks: [
       ...LYRE_TAIL,
+      plan.fillPolygon('700,290! 716,370 690,470! 800,470! 800,290!', WHITE),
       planFront.fillEllipse([338, 392, 15, 13], { color: WHITE, edge: 'feathered' }),
       createComb(0.66),
     ],

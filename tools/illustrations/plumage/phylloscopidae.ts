@@ -2,7 +2,7 @@ import { leafWarbler } from '../bodyPlans/leafWarbler';
 import type { Color, Figure, Mark, WingPlumage } from '../core/types';
 import { createWarblerBill } from './shared/bills';
 import { head } from './shared/marks';
-import { createBoldStreaks } from './shared/paints';
+import { createBoldStreaks, createFaintStreaks, diffuseEdge } from './shared/paints';
 import { createFringedWing, createPlainUpperparts, createSupercilium, createWingBar } from './shared/songbirds';
 
 const PALE_YELLOW = '#f3eec2';
@@ -80,14 +80,18 @@ export const figures: Figure[] = [
   },
   {
     ...BASE,
-    ...createPlainUpperparts('#86924f', '#5b6040', '#9ca95c'),
+    ...createPlainUpperparts('#7f8350', '#5b5a40', '#8c9258'),
     speciesId: 'phylloscopus-ibericus',
-    proportions: { wingProjection: 0.21, wingLength: 0.96, head: 1.03 },
+    proportions: { wingProjection: 0.17, wingLength: 0.9, head: 1.04, tailLength: 1.05 },
     bill: createWarblerBill(0.48, 0.16, '#c29a60', 0.4),
-    legs: { color: '#77593e' },
-    underparts: '#f7f6ec',
-    regions: { breast: { color: '#eee9b8', edge: 'diffuse' }, undertailCoverts: '#f0e79c' },
-    marks: createFaceMarks('#adb06c', '#5d6438', createSupercilium('#f1e46e', 0.4, 0.17)),
+    legs: { color: '#54402e' },
+    underparts: '#f0eedf',
+    regions: {
+      breast: { ...createFaintStreaks('#ece8c8', '#dcd070', 0.8), edge: 'diffuse' },
+      flanks: diffuseEdge('#dcd8b4'),
+      undertailCoverts: '#f0e79c',
+    },
+    marks: createFaceMarks('#a3a070', '#62603c', createSupercilium('#e9dc78', 0.25, 0.13)),
   },
   {
     ...BASE,

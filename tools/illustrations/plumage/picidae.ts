@@ -1,6 +1,7 @@
 import { woodpecker } from '../bodyPlans/woodpecker';
 import { wryneck } from '../bodyPlans/wryneck';
 import type { Figure, Mark, WingPlumage } from '../core/types';
+import { overrideLegs } from './shared/planOverrides';
 
 const BLACK = '#18191e';
 const WHITE = '#f8f6ef';
@@ -134,6 +135,7 @@ const threeToed: Figure = {
     { frame: 'head', stroke: '-1,0.26 -0.35,0.56 0.05,1 0,1.6', width: [0.08, 0.2, 0.22, 0.04], color: BLACK },
     { frame: 'head', polygon: '-0.8,-0.55! -0.4,-0.46 0.4,-0.5! 0.5,-1.1! -0.7,-1.1!', color: '#ecc42c' },
   ],
+  plan: overrideLegs(woodpecker, { foot: 'threeToedClimbing' }),
 };
 
 const greenWoodpecker: Figure = {

@@ -1,6 +1,6 @@
 import { fulmar, shearwater } from '../bodyPlans/glidingSeabirds';
 import type { Figure, Mark, PointList } from '../core/types';
-import { bill, body, head } from './shared/marks';
+import { bill, body, head, tail } from './shared/marks';
 import { BLACK, createPattern, softenEdge, WHITE } from './shared/paints';
 
 const createUnderwingMark = (polygon: PointList, color: string): Mark => ({
@@ -31,29 +31,41 @@ const createShearwaterPlumage = (color: string, borderColor: string) =>
 const createLeadingEdge = (color: string, chordFraction = 0.07) =>
   createUnderwingMark(`0,-0.2! 1,-0.2! 1,0.4! 0.6,${chordFraction * 2}! 0,${chordFraction}!`, color);
 
+const CALONECTRIS_MARKS = [
+  head.fillEllipse([0.1, 0, 1.2, 0.55], softenEdge('#918779')),
+  createLeadingEdge('#574c42'),
+  bill.fillBox([0.7, -2, 0.86, 2], '#4a4438'),
+];
+
 const corysShearwater: Figure = {
   speciesId: 'calonectris-borealis',
   ...createShearwaterPlumage('#857868', '#453c35'),
   proportions: { head: 1.08, plumpness: 1.06 },
   bill: { shape: 'tubenose', length: 1.2, depth: 0.42, color: '#e5cc5c' },
   marks: [
-    head.fillEllipse([0.1, 0, 1.2, 0.55], softenEdge('#918779')),
-    createLeadingEdge('#574c42'),
-    bill.fillBox([0.7, -2, 0.86, 2], '#4a4438'),
+    { frame: 'wing', polygon: '0.4,0.1! 0.62,0.12 0.74,0.4 0.62,0.7 0.4,0.72!', color: WHITE, edge: 'soft' },
+    ...CALONECTRIS_MARKS,
   ],
+  underwing: {
+    all: { color: '#453c35', base: WHITE, baseLength: 0.6 },
+    coverts: WHITE,
+    primaryCoverts: WHITE,
+    alula: WHITE,
+    primaries: '#453c35',
+  },
 };
 
 export const figures: Figure[] = [
   {
     speciesId: 'fulmarus-glacialis',
     plumage: 'adult',
-    plan: fulmar,
+    plan: { ...fulmar, spreadWings: fulmar.spreadWings?.map((wing) => ({ ...wing, layer: 'behind' })) },
     proportions: { plumpness: 1.12 },
     bill: { shape: 'tubenose', length: 0.8, depth: 0.46, color: '#a3ab9c', tip: '#dcc25a', tipLength: 0.38 },
     eye: { size: 1.15 },
     upperparts: WHITE,
     underparts: WHITE,
-    regions: { mantle: softenEdge('#98a1aa'), rump: '#b8bfc6' },
+    regions: { mantle: softenEdge('#a9b1b9'), rump: '#c4cad0' },
     wing: {
       all: '#7f8892',
       coverts: '#949da6',
@@ -77,6 +89,7 @@ export const figures: Figure[] = [
       secondaries: { color: '#453c35', base: WHITE, baseLength: 0.65 },
       primaries: { color: '#453c35', base: WHITE, baseLength: 0.68 },
     },
+    marks: CALONECTRIS_MARKS,
   },
   {
     speciesId: 'ardenna-grisea',
@@ -110,7 +123,12 @@ export const figures: Figure[] = [
     proportions: { head: 0.94, plumpness: 0.92 },
     bill: { shape: 'tubenose', length: 1.04, depth: 0.26, color: '#2c2c30' },
     eye: { iris: '#3a2a20' },
-    marks: [head.drawStroke('0.3,0.5 0.5,0.1 0.42,-0.16', 0.2, WHITE), createLeadingEdge('#25252a', 0.05)],
+    marks: [
+      body.fillBox([4.6, 0.2, 7, 2], WHITE),
+      tail.fillEllipse([0.3, 0.06, 0.52, 0.42], WHITE),
+      head.drawStroke('0.3,0.5 0.5,0.1 0.42,-0.16', 0.2, WHITE),
+      createLeadingEdge('#25252a', 0.05),
+    ],
   },
   {
     speciesId: 'puffinus-yelkouan',

@@ -6,7 +6,7 @@ import { snipe } from '../bodyPlans/snipe';
 import { woodcock } from '../bodyPlans/woodcock';
 import type { Color, Figure, FigureBase, Mark } from '../core/types';
 import { createWaderBill } from './shared/bills';
-import { head } from './shared/marks';
+import { body, createUnderpartBars, head } from './shared/marks';
 import {
   BLACK,
   createBars,
@@ -254,10 +254,11 @@ export const figures: Figure[] = [
     regions: {
       ...createStreakedRegions('#c9c4ba', '#54493e', '#54493e'),
       breast: '#8f4226',
-      flanks: createBars(undefined, '#2a1e18', 0.9),
-      vent: createBars('#e6dccc', '#2a1e18', 0.8),
+
+      vent: softenEdge('#e6dccc'),
     },
     wing: createNotchedWing('#2a2622', '#d2c4a8', 0.28, '#756d62'),
+    marks: createUnderpartBars('#3a241a', [3, 5.7], 13, 4.5, -0.1),
   },
   {
     speciesId: 'limnodromus-scolopaceus',
@@ -266,15 +267,18 @@ export const figures: Figure[] = [
     regions: {
       ...createStreakedRegions('#c47c48', '#3a2a1e', '#4a3624', '#eed8b4'),
       breast: createBars('#bd6c3c', '#2a231e', 0.55, 0.7),
-      flanks: createBars(undefined, '#2a231e', 0.8, 0.7),
-      vent: createBars(undefined, '#2a231e', 0.7, 0.6),
     },
+    bill: { ...DOWITCHER.bill, length: 3.6 },
+    marks: [
+      ...createUnderpartBars('#2a231e', [2.7, 5.6], 16, 6, -0.15),
+      body.fillBox([2.5, 0.88, 5, 1.2], softenEdge('#bd6c3c')),
+    ],
   },
   {
     speciesId: 'limnodromus-griseus',
     plumage: 'summer',
     ...DOWITCHER,
-    bill: { ...DOWITCHER.bill, length: 2.7, depth: 0.45, curve: 0.04 },
+    bill: { ...DOWITCHER.bill, length: 3.05, depth: 0.45, curve: 0.04 },
     proportions: { plumpness: 1.04, legLength: 0.92 },
     underparts: '#f0e8d8',
     wing: { ...DOWITCHER.wing, scapulars: { color: '#2a231e', edge: '#dca866', notches: '#dca866', barCount: 3 } },
@@ -290,7 +294,7 @@ export const figures: Figure[] = [
     plumage: 'adult',
     ...SNIPE,
     proportions: { head: 1.12, neck: 0.86, legLength: 0.88, tailShape: 'pointed', tailLength: 0.9 },
-    bill: createWaderBill(1.85, 0.42, 0, '#b89c6c', 0.55),
+    bill: createWaderBill(1.6, 0.42, 0, '#b89c6c', 0.55),
     tail: { color: '#3d3024', edge: '#a9824e' },
     regions: {
       ...SNIPE_REGIONS,
@@ -369,15 +373,24 @@ export const figures: Figure[] = [
     plumage: 'adult',
     ...SNIPE,
     bill: { ...SNIPE.bill, length: 3.6 },
-    upperparts: '#4a3d30',
+    upperparts: '#3d3832',
     regions: {
       ...SNIPE_REGIONS,
-      breast: createChevrons('#c2b294', '#3a2f26', 0.55, 1.3),
-      neck: createStreaks('#c6b698', '#3a2f26', 0.45),
-      flanks: createBars(undefined, '#241e1a', 1.1),
+      breast: createChevrons('#bdb6a6', '#3a2f26', 0.55, 1.3),
+      neck: createStreaks('#c4bdac', '#3a2f26', 0.45),
+      flanks: WHITE,
     },
-    wing: { ...SNIPE.wing, scapulars: { color: '#1d1916', notches: '#94764e', barCount: 3, barWidth: 0.22 } },
-    marks: [...SNIPE_FACE, ...createMantleLines('#f3eee0', 9)],
+    wing: {
+      ...createNotchedWing('#1d1916', '#8f8672', 0.22),
+      coverts: { color: '#4a443c', bars: '#26221e', barCount: 2, tip: '#dedace' },
+      tertials: { color: '#26221e', bars: '#9a917c' },
+    },
+    marks: [
+      ...SNIPE_FACE,
+      ...createUnderpartBars('#241e1a', [2.7, 5], 14, 8, -0.15),
+      body.fillBox([2.6, 0.88, 5.2, 1.2], softenEdge(WHITE)),
+      ...createMantleLines('#f6f4ec', 8),
+    ],
   },
   {
     speciesId: 'gallinago-gallinago',

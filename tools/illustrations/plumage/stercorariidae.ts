@@ -98,7 +98,7 @@ export const figures: Figure[] = [
   {
     speciesId: 'stercorarius-pomarinus',
     plumage: 'adult',
-    plan: heavySkuaInFlight,
+    plan: skuaInFlight,
     proportions: { head: 1.08, plumpness: 1.14 },
     bill: { shape: 'gull', length: 0.92, depth: 0.38, color: '#c9aaa0', tip: BLACK, tipLength: 0.34 },
     upperparts: WHITE,
@@ -116,7 +116,7 @@ export const figures: Figure[] = [
       createNeckWash('#f2df92'),
       body.fillBox([1.85, -1, 2.4, 2], createPattern('#6b5c4f', 'mottling', DARK_BROWN)),
       createCap('#211c1a', 0.5),
-      createCentralRectrix('0.7,-0.14! 1.15,-0.07 1.42,-0.26 1.66,-0.2 1.7,0.1 1.46,0.24 1.15,0.08 0.7,0.14!'),
+      createCentralRectrix('0.7,-0.22! 1.12,-0.16 1.38,-0.27 1.6,-0.2 1.63,0.12 1.42,0.26 1.12,0.17 0.7,0.22!'),
     ],
   },
   {

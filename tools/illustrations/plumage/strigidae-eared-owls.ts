@@ -237,7 +237,7 @@ export const figures: Figure[] = [
         frame: 'head',
         mirror: true,
         layer: 'behind',
-        polygon: '0.25,-0.7! 0.5,-1.02 0.78,-1.2! 0.84,-0.85 0.82,-0.4!',
+        polygon: '0.42,-0.68! 0.58,-0.92 0.76,-1.1! 0.75,-0.94! 0.85,-1! 0.8,-0.74 0.8,-0.45!',
         color: '#85786a',
         edge: 'feathered',
         pattern: { kind: 'streaks', color: '#3a3029', size: 0.5 },

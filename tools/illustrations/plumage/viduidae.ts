@@ -1,7 +1,7 @@
 import { smallFinch } from '../bodyPlans/smallFinch';
 import type { Color, Figure, Mark } from '../core/types';
 import { createConicalBill } from './shared/bills';
-import { body } from './shared/marks';
+import { body, planBehind } from './shared/marks';
 import { SOFT_BLACK, softenEdge, WARM_WHITE } from './shared/paints';
 
 const createTailPlume = (stroke: string, width: number[], color: Color): Mark => ({
@@ -47,8 +47,8 @@ export const figures: Figure[] = [
     marks: [
       body.fillPolygon('1.1,-0.1! 1.1,0.7! 2.1,0.7! 2.1,-0.1!', softenEdge('#cf7a2c')),
       body.fillPolygon('-1,-1! 1.1,-1! 1.15,0.45 1.6,0.7 2,1.1! -1,2!', SOFT_BLACK),
-      createTailPlume('630,480 820,570 1030,660 1230,810', [30, 90, 112, 108, 90, 10], '#2a2a30'),
-      createTailPlume('640,486 800,590 980,720 1150,880', [30, 96, 112, 104, 84, 10], SOFT_BLACK),
+      planBehind.fillPolygon('630,470! 800,490 980,570 1110,670 1116,750 1040,760 820,640 630,510!', '#2f2f36'),
+      planBehind.fillPolygon('630,476! 790,540 950,650 1040,760 1020,834 940,820 770,680 630,514!', SOFT_BLACK),
     ],
   },
 ];

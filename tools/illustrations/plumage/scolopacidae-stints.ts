@@ -1,0 +1,217 @@
+import { stint } from '../bodyPlans/stint';
+import type { Figure, FigureBase } from '../core/types';
+import { createWaderBill } from './shared/bills';
+import { body } from './shared/marks';
+import { createChevrons, createDrops, createSpots, createStreaks, softenEdge, WHITE } from './shared/paints';
+import { overrideLegs } from './shared/planOverrides';
+import {
+  BUFF_WING,
+  createStreakedBreastBand,
+  createWinterPlumage,
+  GREY_WING,
+  RUFOUS_WING,
+  SANDPIPER,
+  SPLIT_SUPERCILIUM,
+} from './shared/sandpipers';
+import {
+  createFringedWaderWing,
+  createMantleLines,
+  createPlainWaderWing,
+  createStreakedRegions,
+  createWaderLegs,
+  createWingStroke,
+} from './shared/waders';
+
+const STINT: FigureBase = { ...SANDPIPER, plan: stint, bill: createWaderBill(0.85, 0.25, 0.02) };
+const SANDERLING: FigureBase = {
+  ...STINT,
+  proportions: { plumpness: 1.05, wingLength: 1.02, head: 0.95 },
+  bill: createWaderBill(1.1, 0.3),
+  plan: overrideLegs(stint, { foot: 'running' }),
+};
+
+export const figures: Figure[] = [
+  {
+    speciesId: 'calidris-ruficollis',
+    plumage: 'summer',
+    ...STINT,
+    proportions: { legLength: 0.92, wingLength: 1.04 },
+    bill: createWaderBill(0.76, 0.27),
+    regions: {
+      ...createStreakedRegions(WHITE, '#4a3a2c', '#b0683a'),
+      neck: '#c66a3a',
+      head: '#c66a3a',
+      supercilium: '#dca078',
+    },
+    wing: { ...GREY_WING, scapulars: RUFOUS_WING.scapulars },
+  },
+  {
+    speciesId: 'calidris-temminckii',
+    plumage: 'summer',
+    ...STINT,
+    proportions: { legLength: 0.88, plumpness: 0.9, tailLength: 1.4, head: 0.94 },
+    bill: createWaderBill(0.82, 0.23, 0.06),
+    eye: { ring: '#e6e2d6' },
+    legs: createWaderLegs('#aaa04e', 0.33),
+    upperparts: '#8a806c',
+    regions: {
+      mantle: createDrops(undefined, '#3d342a', 0.8, 0.5),
+      neck: '#a59c88',
+      head: '#a09783',
+      chin: softenEdge(WHITE),
+      crown: createStreaks('#8a806c', '#4a4234', 0.35),
+    },
+    wing: {
+      ...createPlainWaderWing('#8a806c', '#a59c88'),
+      scapulars: { color: '#948770', center: '#2e2823', centerWidth: 0.42, edge: '#b09868' },
+    },
+    tail: { color: '#6d6454', outer: WHITE, outerCount: 3 },
+    marks: [createStreakedBreastBand('#aaa18e', '#8a806c', 2.7)],
+  },
+  {
+    speciesId: 'calidris-subminuta',
+    plumage: 'summer',
+    ...STINT,
+    proportions: { neck: 1.28, head: 0.88, legLength: 1.2, plumpness: 0.9, wingProjection: 0.05, wingLength: 0.96 },
+    bill: createWaderBill(0.9, 0.25, 0.04, '#77704a', 0.2),
+    legs: createWaderLegs('#bcaa4c', 0.26),
+    regions: createStreakedRegions('#dccfb4', '#54432f', '#a85a2a', WHITE),
+    wing: createFringedWaderWing('#a8804e', '#c4742f', '#d9a05e'),
+    marks: [SPLIT_SUPERCILIUM],
+    plan: overrideLegs(stint, { toeLength: 82 }),
+  },
+  {
+    speciesId: 'calidris-subruficollis',
+    plumage: 'juvenile',
+    ...SANDPIPER,
+    setting: 'grass',
+    proportions: { neck: 1.3, head: 0.88, legLength: 1.2, plumpness: 0.92 },
+    bill: createWaderBill(0.85, 0.26),
+    eye: { ring: '#f0e0b8', size: 1.15 },
+    legs: createWaderLegs('#e2b232', 0.26),
+    upperparts: '#c2a068',
+    underparts: '#e6cc9c',
+    regions: {
+      mantle: createDrops(undefined, '#2a231e', 0.8, 1.6),
+      vent: '#f3ead6',
+      breast: '#dfbc82',
+      neck: '#dfbc82',
+      head: '#e2c28c',
+      hindneck: createSpots(undefined, '#4a3b2b', 0.4),
+      crown: createSpots('#cfae74', '#33291f', 0.32, 1.4),
+    },
+    wing: BUFF_WING,
+  },
+  {
+    speciesId: 'calidris-alba',
+    plumage: 'winter',
+    ...SANDERLING,
+    ...createWinterPlumage('#bcbfc0', WHITE),
+    regions: {
+      neck: WHITE,
+      head: WHITE,
+      hindneck: '#cfd1d2',
+      crown: createStreaks('#c9cbcc', '#8b8e90', 0.3),
+      forehead: WHITE,
+      earCoverts: softenEdge('#dcdedf'),
+    },
+    marks: [createWingStroke('0.04,0.06 0.1,0.24 0.26,0.36', 20, '#3d3d40')],
+  },
+  {
+    speciesId: 'calidris-alba',
+    plumage: 'summer',
+    ...SANDERLING,
+    regions: {
+      ...createStreakedRegions('#c4834e', '#3d2c20', '#a56c3c', '#d9a878'),
+      breast: undefined,
+      chin: undefined,
+    },
+    wing: createFringedWaderWing('#a5a098', '#bd7038', '#eeeae0'),
+    marks: [body.fillBox([1.7, 0.4, 2.6, 1.2], createSpots('#c4834e', '#3d2c20', 0.5))],
+  },
+  {
+    speciesId: 'calidris-pusilla',
+    plumage: 'juvenile',
+    ...STINT,
+    bill: createWaderBill(0.8, 0.31),
+    proportions: { wingProjection: 0.1 },
+    upperparts: '#8f8878',
+    regions: {
+      ...createStreakedRegions('#e6e2d8', '#857c6c', '#756c5c', WHITE),
+      earCoverts: createStreaks(undefined, '#756c5c', 0.3, 2),
+    },
+    wing: GREY_WING,
+  },
+  {
+    speciesId: 'calidris-mauri',
+    plumage: 'summer',
+    ...STINT,
+    bill: createWaderBill(1.35, 0.27, 0.1),
+    proportions: { legLength: 1.1, wingProjection: 0.1, wingLength: 0.97 },
+    upperparts: '#94846e',
+    regions: {
+      ...createStreakedRegions('#eeebe2', '#4a4034', '#b9662f', WHITE),
+      earCoverts: softenEdge('#c47c48'),
+      flanks: createChevrons(undefined, '#33291f', 0.6, 0.7),
+      breast: createChevrons(WHITE, '#33291f', 0.5),
+    },
+    wing: { ...GREY_WING, scapulars: { color: '#c46a2e', center: '#2a231e', centerWidth: 0.35, edge: '#d8d2c4' } },
+  },
+  {
+    speciesId: 'calidris-minuta',
+    plumage: 'juvenile',
+    ...STINT,
+    regions: {
+      ...createStreakedRegions('#f3efe6', '#8a7458', '#96602f', WHITE),
+      breast: undefined,
+      hindneck: '#bdb8ae',
+      forehead: softenEdge(WHITE),
+      earCoverts: createStreaks(undefined, '#ad7c48', 0.3, 2),
+    },
+    wing: { ...RUFOUS_WING, coverts: { color: '#3d3126', edge: '#d29a5a' } },
+    marks: [
+      body.fillEllipse([2.15, 0.52, 0.36, 0.15], { ...createStreaks('#e0b684', '#76593a', 0.5), edge: 'soft' }),
+      SPLIT_SUPERCILIUM,
+      ...createMantleLines(WHITE, 10),
+    ],
+  },
+  {
+    speciesId: 'calidris-minuta',
+    plumage: 'summer',
+    ...STINT,
+    regions: {
+      ...createStreakedRegions('#d9a068', '#65452a', '#ad6a34', '#eed8b8'),
+      breast: undefined,
+      throat: softenEdge(WHITE),
+    },
+    wing: createFringedWaderWing('#b8834a', '#c9783a', '#e2bc84'),
+    marks: [
+      body.fillEllipse([2.1, 0.6, 0.4, 0.24], { ...createSpots('#dca872', '#65452a', 0.45), edge: 'soft' }),
+      ...createMantleLines('#f0dfae', 7),
+    ],
+  },
+  {
+    speciesId: 'calidris-minutilla',
+    plumage: 'summer',
+    ...STINT,
+    proportions: {
+      head: 1.12,
+      legLength: 0.76,
+      neck: 0.8,
+      wingProjection: 0.04,
+      wingLength: 0.9,
+      tailLength: 0.85,
+      plumpness: 0.94,
+    },
+    bill: createWaderBill(0.8, 0.22, 0.1),
+    legs: createWaderLegs('#b8ac4a', 0.34),
+    upperparts: '#6d5438',
+    regions: {
+      ...createStreakedRegions('#c9bb9e', '#3d3024', '#6d5034', '#e2d8c2'),
+      breast: { ...createStreaks('#e4dcc8', '#54432f', 0.5, 0.5), edge: 'diffuse' },
+      throat: softenEdge('#f5f2e9'),
+    },
+    wing: createFringedWaderWing('#7d6a4e', '#8f6436', '#c2a878'),
+    marks: createMantleLines('#efe8d6', 5).slice(0, 1),
+  },
+];
