@@ -112,6 +112,19 @@ test('a second phone of the account is notified without visiting the settings', 
   await expect(getNotifications(secondPhone)).toHaveCount(1);
 });
 
+test('the development menu shows an injected rarity on Explore at once', async ({ openApp }) => {
+  const page = await openApp({ device: { position: createIsolatedPosition(), isMenuVisible: true } });
+  await expect(page.getByText(/Updated/)).toBeVisible();
+
+  await page.getByRole('button', { name: 'Sample data' }).click();
+  await page.getByRole('button', { name: 'Inject a rarity' }).click();
+  const message = await page.getByText(/^Reported /).innerText();
+  await page.getByRole('dialog').getByRole('button', { name: 'Close' }).last().click();
+
+  const speciesName = message.replace(/^Reported (.+?) at .*/, '$1');
+  await expect(page.getByRole('main').getByText(speciesName).first()).toBeVisible();
+});
+
 test('the development menu injects a rarity near the home point', async ({ openApp }) => {
   const page = await openApp({ device: { position: createIsolatedPosition(), isMenuVisible: true } });
   await enableAlerts(page);

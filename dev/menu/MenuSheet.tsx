@@ -1,7 +1,9 @@
+import Ban from 'lucide-react-native/icons/ban';
 import FlaskConical from 'lucide-react-native/icons/flask-conical';
 import Gem from 'lucide-react-native/icons/gem';
 import History from 'lucide-react-native/icons/history';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useState } from 'react';
 
 import { Banner } from '@/components/common/Banner';
@@ -73,9 +75,15 @@ export function MenuSheet({ onClose }: { onClose(): void }) {
             onPress={() => runAction(action)}
           />
         ))}
-        <SwitchRow title="Offline" isOn={isOffline} onChange={(isOn) => useDevSettings.setState({ isOffline: isOn })} />
+        <SwitchRow
+          title="Offline"
+          leading={<IconTile icon={WifiOff} />}
+          isOn={isOffline}
+          onChange={(isOn) => useDevSettings.setState({ isOffline: isOn })}
+        />
         <SwitchRow
           title="Deny permission prompts"
+          leading={<IconTile icon={Ban} />}
           isOn={promptAnswer === 'denied'}
           onChange={(isOn) => useDevSettings.setState({ promptAnswer: isOn ? 'denied' : 'granted' })}
         />

@@ -47,7 +47,7 @@ function NotificationBanner({ notification }: { notification: DevNotification })
   );
 }
 
-/** Stands in for the banners that a phone shows over the app. */
+/** Simulates the banners that a phone shows over the app. */
 export function NotificationBanners() {
   const notifications = useDevNotifications((state) => state.notifications);
   if (notifications.length === 0) return null;

@@ -2,10 +2,13 @@ import type { Coordinates } from '@/lib/catalog/types';
 import { toCalendarDate } from '@/lib/dates';
 import { KM_PER_LATITUDE_DEGREE } from '@/lib/geography';
 import { createPositionPlace } from '@/lib/places/placeNames';
+import { getSpeciesName } from '@/lib/species/speciesNames';
 import { getAllSites, getAllSpecies, getAllTowns } from '@/services/catalog';
 import { createAlertSettingsStore } from '@/stores/alertSettingsStore';
 import type { Container } from '@/stores/container';
+import { createExploreFeedStore } from '@/stores/exploreFeedStore';
 import { createLocationStore } from '@/stores/locationStore';
+import { createSettingsStore } from '@/stores/settingsStore';
 
 import { loadSampleHistory } from '../DevPresets';
 import { useDevSettings } from '../devSettings';
@@ -21,6 +24,13 @@ export type MenuAction = (container: Container) => Promise<string>;
 /** The app reads permissions and the position again when it returns to the foreground. */
 function simulateForeground(): void {
   document.dispatchEvent(new Event('visibilitychange'));
+}
+
+/** A return to the foreground does not reload a feed that is still fresh. */
+async function reloadExploreFeed(resolve: Container['resolve']): Promise<void> {
+  const { snapshot, loadFeed } = resolve(createExploreFeedStore).getState();
+  // `snapshot.area` includes the 1 km that `loadFeed` adds to the radius.
+  if (snapshot) await loadFeed({ centre: snapshot.area.centre, radiusKm: snapshot.area.radiusKm - 1 });
 }
 
 export const injectRarity: MenuAction = async ({ adapters: { system }, resolve }) => {
@@ -39,9 +49,11 @@ export const injectRarity: MenuAction = async ({ adapters: { system }, resolve }
     speciesId: species.id,
     observedOn: toCalendarDate(system.getCurrentTime()),
   });
+  await reloadExploreFeed(resolve);
   simulateForeground();
+  const { speciesNameLanguage } = resolve(createSettingsStore).getState().settings;
   const note = settings?.enabled ? '' : ' Sign in and turn on alerts to be notified.';
-  return `Reported ${species.englishName} at ${placeName}.${note}`;
+  return `Reported ${getSpeciesName(species, speciesNameLanguage)} at ${placeName}.${note}`;
 };
 
 export function createMoveAction(place: Coordinates & { name: string }): MenuAction {
