@@ -6,7 +6,7 @@ import { requestCode, verifyCode } from '@/services/api/auth';
 import { createSignedOutError, Session } from '@/services/api/Session';
 import { queueTokenRevocation, revokeQueuedSessions } from '@/services/api/sessionRevocation';
 import { deleteTokens, writeTokens } from '@/services/api/tokenStorage';
-import { adoptGuestRecords, removeAccountData, removeSyncedData } from '@/services/database/accountData';
+import { removeAccountData, removeSyncedData, transferGuestRecords } from '@/services/database/accountData';
 import type { SqlConnection } from '@/services/database/Database';
 import { readUserRecords } from '@/services/database/records';
 import { readStoredValue, writeStoredValue } from '@/services/database/storedValues';
@@ -61,7 +61,7 @@ interface AccountState {
 export const createAccountStore: StoreFactory<AccountState> = (container) =>
   createStore((set, get) => {
     const { database, resolve } = container;
-    const { secureStorage } = container.adapters;
+    const { files, secureStorage } = container.adapters;
     const sessionStore = resolve(createSessionStore);
     const publicClient = resolve(providePublicClient);
 
@@ -89,7 +89,9 @@ export const createAccountStore: StoreFactory<AccountState> = (container) =>
         (commit) => {
           if (!commit) return;
           const { account, forcedSignOut, records } = commit;
-          getSession(container)?.end();
+          const previousSession = getSession(container);
+          previousSession?.end();
+          if (previousSession) files.deleteExportedFiles();
           // A toast's undo action would save the previous user's record for the next one.
           resolve(createToastStore).getState().hideToast();
           sessionStore.setState({ session: account && createSession(account.userId, account.email) });
@@ -135,7 +137,7 @@ export const createAccountStore: StoreFactory<AccountState> = (container) =>
         await writeTokens(secureStorage, tokens);
         await switchAccount(async (transaction) => {
           await transferOrphanedRecords(transaction, tokens.userId, email);
-          await adoptGuestRecords(transaction, tokens.userId);
+          await transferGuestRecords(transaction, tokens.userId);
           return { account: { userId: tokens.userId, email }, forcedSignOut: null };
         });
       },

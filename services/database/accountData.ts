@@ -11,7 +11,7 @@ export const IMPORT_HISTORY_KEY = 'imports';
  * can already have a row with the same id. An unedited guest copy then yields to a live row. Otherwise the guest's row
  * is the later edit.
  */
-export async function adoptGuestRecords(transaction: SqlConnection, userId: string): Promise<void> {
+export async function transferGuestRecords(transaction: SqlConnection, userId: string): Promise<void> {
   const parameters = [getOwnerKey(null), userId];
   for (const tableName of RECORD_TABLE_NAMES) {
     await transaction.run(

@@ -138,11 +138,13 @@ export class TestDevice {
       getCurrentTime: () => new Date((this.clock?.timeMs ?? Date.now()) + this.clockSkewMs),
       createId: randomUUID,
     };
+    const files: Partial<Adapters['files']> = { deleteExportedFiles: () => undefined };
     // The other adapters serve only the screens.
     const adapters: Partial<Adapters> = {
       apiUrl: this.apiUrl,
       openConnection: () => this.openConnection(),
       system: system as Adapters['system'],
+      files: files as Adapters['files'],
       secureStorage: {
         readItem: async (key) => this.keychain.get(key) ?? null,
         writeItem: async (key, value) => void this.keychain.set(key, value),
