@@ -29,7 +29,7 @@ const LIGHT_COLORS = {
   scrim: '#0B0F14',
   rangeLow: '#FBE3B8',
   rangeMedium: '#F0A73E',
-  rangeHigh: '#A85A08',
+  rangeHigh: '#C25E00',
   rangeLand: '#ECEEF1',
   water: '#BBD6F3',
 };

@@ -1,5 +1,6 @@
 import { ActivityIndicator, StyleSheet } from 'react-native';
 
+import { useIsStackedLayout } from '@/hooks/useLayout';
 import { useColors } from '@/hooks/useTheme';
 import { type ColorToken, RADII, SPACING } from '@/theme';
 
@@ -26,6 +27,7 @@ export interface ButtonProps extends Omit<TouchableProps, 'children'> {
 
 export function Button({ label, icon, variant = 'primary', isCompact, isBusy, style, ...touchableProps }: ButtonProps) {
   const colors = useColors();
+  const isStacked = useIsStackedLayout();
   const { background, foreground } = VARIANTS[variant];
   return (
     <Touchable
@@ -35,7 +37,9 @@ export function Button({ label, icon, variant = 'primary', isCompact, isBusy, st
       style={[styles.button, isCompact && styles.compact, background && { backgroundColor: colors[background] }, style]}
     >
       {isBusy && <ActivityIndicator aria-hidden color={colors[foreground]} />}
-      {!isBusy && icon && <Icon source={icon} color={foreground} size={isCompact ? 17 : 20} strokeWidth={2.25} />}
+      {!isBusy && !isStacked && icon && (
+        <Icon source={icon} color={foreground} size={isCompact ? 17 : 20} strokeWidth={2.25} />
+      )}
       <Text variant={isCompact ? 'label' : 'button'} color={foreground} isCentered>
         {label}
       </Text>

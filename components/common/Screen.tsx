@@ -6,6 +6,7 @@ import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useGoBack } from '@/hooks/useGoBack';
+import { useIsStackedLayout } from '@/hooks/useLayout';
 import { useColors } from '@/hooks/useTheme';
 import { SPACING } from '@/theme';
 
@@ -45,7 +46,13 @@ export function Screen({
   const backgroundColor = useColors().background;
   const insets = useSafeAreaInsets();
   const goBack = useGoBack();
+  const isTitleOnOwnLine = useIsStackedLayout() && Boolean(headerActions);
   const [isScrolled, setIsScrolled] = useState(false);
+  const titleText = (
+    <Text role="heading" variant="title" numberOfLines={3}>
+      {title}
+    </Text>
+  );
   return (
     <KeyboardAvoidingView
       behavior="padding"
@@ -55,15 +62,16 @@ export function Screen({
       <View role="main" style={[styles.fill, { paddingTop: insets.top, paddingBottom: insets.bottom }]}>
         {title !== undefined && (
           <View style={styles.header}>
-            <IconButton
-              icon={isForm ? X : ChevronLeft}
-              label={t(isForm ? 'common.close' : 'common.back')}
-              onPress={goBack}
-            />
-            <Text role="heading" variant="title" numberOfLines={3} style={styles.fill}>
-              {title}
-            </Text>
-            {headerActions}
+            <View style={styles.headerLine}>
+              <IconButton
+                icon={isForm ? X : ChevronLeft}
+                label={t(isForm ? 'common.close' : 'common.back')}
+                onPress={goBack}
+              />
+              <View style={styles.fill}>{!isTitleOnOwnLine && titleText}</View>
+              {headerActions}
+            </View>
+            {isTitleOnOwnLine && titleText}
           </View>
         )}
         {floatingHeader ? (
@@ -97,13 +105,8 @@ export function Screen({
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  header: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 12,
-    paddingHorizontal: SPACING.padding,
-    paddingVertical: 10,
-  },
+  header: { paddingHorizontal: SPACING.padding, paddingVertical: 10 },
+  headerLine: { flexDirection: 'row', alignItems: 'center', gap: 12 },
   floatingHeader: {
     position: 'absolute',
     zIndex: 1,

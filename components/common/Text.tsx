@@ -19,6 +19,7 @@ export function Text({ variant = 'body', color, isItalic, isCentered, style, ...
   const colorToken = color ?? (SECONDARY_VARIANTS.includes(variant) ? 'textSecondary' : 'text');
   return (
     <NativeText
+      android_hyphenationFrequency="normal"
       maxFontSizeMultiplier={MAX_FONT_SCALES[variant]}
       {...textProps}
       style={[

@@ -20,12 +20,14 @@ const DURATION_WITH_ACTION_MS = 8000;
 const SCREEN_READER_DURATION_MS = 60_000;
 /** Clears the tab bar and a screen's footer button. */
 const BOTTOM_OFFSET = 80;
+/** In large text, a footer button can take two lines. */
+const MAX_OFFSET_SCALE = 1.65;
 
 export function ToastHost() {
   const { toast, hideToast } = useAppStore(createToastStore, (state) => state);
   const { system } = useAdapters();
   const backgroundColor = useColors().inverseSurface;
-  const bottom = useSafeAreaInsets().bottom + BOTTOM_OFFSET;
+  const bottom = useSafeAreaInsets().bottom + BOTTOM_OFFSET * Math.min(system.useFontScale(), MAX_OFFSET_SCALE);
 
   useEffect(() => {
     if (!toast) return;

@@ -22,9 +22,7 @@ export const SpeciesTile = memo(function SpeciesTile({ species, isTicked }: { sp
       <Touchable style={styles.link} onPress={() => router.navigate(`/species/${species.id}`)}>
         <SpeciesImage speciesId={species.id} resolution="full" style={styles.image} />
         <View style={styles.names}>
-          <Text variant="name" android_hyphenationFrequency="normal">
-            {name}
-          </Text>
+          <Text variant="name">{name}</Text>
           <Text variant="secondary" isItalic>
             {species.scientificName}
           </Text>

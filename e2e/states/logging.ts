@@ -68,7 +68,7 @@ export const LOGGING_STATES: ScreenState[] = [
     device: { sampleObservationCount: 100 },
     async prepare(page, t) {
       await page.getByRole('button', { name: /^Talgoxe/ }).click({ clickCount: 3 });
-      await expect(page.getByRole('button', { name: t('quickLog.done', { count: 1 }) })).toBeVisible();
+      await expect(page.getByRole('button', { name: /^Talgoxe.* 3$/ })).toBeVisible();
     },
   },
 ];
