@@ -92,7 +92,7 @@ export const EXPLORE_STATES: ScreenState[] = [
       await page.getByRole('button', { name: t('explore.filters.radius') }).click();
       await page.getByRole('radio', { name: '50 km' }).click();
       await expect(page.getByRole('dialog')).toBeHidden();
-      await waitForText('explore.feed.retry')(page, t);
+      await waitForText('common.retry')(page, t);
     },
   },
   { name: 'explore/offline', device: { isOffline: true }, prepare: waitForText('explore.feed.offline') },
