@@ -46,11 +46,11 @@ export async function putPushToken(
 export async function fetchInboxPage(client: AxiosInstance, cursor?: string): Promise<InboxPage> {
   const { data } = await client.get<Schemas['AlertPage']>('/alerts', { params: { cursor } });
   return {
-    alerts: data.alerts.map(({ id, read, userId, pushStatus = 'absent', ...fields }) => ({
+    alerts: data.alerts.map(({ id, read, userId, pushStatus, ...fields }) => ({
       ...fields,
       alertId: id,
       isRead: read,
-      pushStatus,
+      pushStatus: pushStatus ?? 'absent',
     })),
     nextCursor: data.nextCursor,
   };
