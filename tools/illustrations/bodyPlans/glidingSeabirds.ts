@@ -1,4 +1,4 @@
-import { mapPointList, rotate } from '../core/geometry';
+import { mapPointList, rotatePoint } from '../core/geometry';
 import type { BodyPlan, Point, PointList, SpreadWing } from '../core/types';
 import type { FlightShape } from './soaring';
 
@@ -6,7 +6,7 @@ const BODY_AXIS_DEGREES = 42;
 /** Foreshortening of the lower wing. */
 const LOWER_WING_SCALE = 0.72;
 
-const rotateToPlan = (point: Point) => rotate(point, BODY_AXIS_DEGREES);
+const rotateToPlan = (point: Point) => rotatePoint(point, BODY_AXIS_DEGREES);
 
 function transformPoints(points: PointList, transformY = (y: number) => y): PointList {
   return mapPointList(points, ([x, y]) => rotateToPlan([x, transformY(y)]));

@@ -1,4 +1,4 @@
-import { mapPointList, rotate } from '../core/geometry';
+import { mapPointList, rotatePoint } from '../core/geometry';
 import type { BodyPlan, Point, PointList, SpreadWing } from '../core/types';
 
 /** Coordinates have x along the body axis and y along the wingspan, with the origin at the body centre. */
@@ -11,7 +11,7 @@ export interface FlightShape {
 const BODY_AXIS_DEGREES = 56;
 const HEAD_TILT_DEGREES = 30;
 
-const rotateToPlan = (point: Point) => rotate(point, BODY_AXIS_DEGREES);
+const rotateToPlan = (point: Point) => rotatePoint(point, BODY_AXIS_DEGREES);
 
 function transformPoints(points: PointList, spanSign = 1): PointList {
   return mapPointList(points, ([x, y]) => rotateToPlan([x, y * spanSign]));

@@ -7,8 +7,8 @@ import {
   getNormal,
   interpolatePoint,
   parsePoints,
-  resample,
-  rotate,
+  resamplePoints,
+  rotatePoint,
   samplePolyline,
   sampleRange,
   sampleSpline,
@@ -43,9 +43,10 @@ export function sampleSections(controls: ControlPoint[], landmarks: string[]): P
   const sections = indexes.slice(1).flatMap((end, section) => {
     const start = getItem(indexes, section);
     if (start === end) return [];
-    return resample(points.slice(start * SPLINE_STEP_COUNT, end * SPLINE_STEP_COUNT + 1), SECTION_STEP_COUNT + 1).slice(
-      1,
-    );
+    return resamplePoints(
+      points.slice(start * SPLINE_STEP_COUNT, end * SPLINE_STEP_COUNT + 1),
+      SECTION_STEP_COUNT + 1,
+    ).slice(1);
   });
   return [getItem(points, 0), ...sections];
 }
@@ -103,7 +104,7 @@ export function buildAnatomy({ plan, bill, proportions = {} }: Figure) {
     0.5,
   );
   const headCenter = interpolatePoint(neckBase, center, neck);
-  const head: Frame = ([x, y]) => add(headCenter, rotate([x * stretch, y], tilt), headRadius);
+  const head: Frame = ([x, y]) => add(headCenter, rotatePoint([x * stretch, y], tilt), headRadius);
   const bellyOffset = subtract(getLandmark(ventralControls, 'belly'), getLandmark(dorsalControls, 'back'));
 
   const buildSide = (headPart: string, controls: ControlPoint[], landmarks: string[], sign: number) => {
@@ -117,7 +118,7 @@ export function buildAnatomy({ plan, bill, proportions = {} }: Figure) {
       const scaled = add(moved, subtract(control.point, center), (headScale - 1) * headWeight ** 3);
       const bellyWeight = sign > 0 ? Math.sin(Math.PI * clamp((index - neckEnd) / (controls.length - 1 - neckEnd))) : 0;
       const point = add(scaled, bellyOffset, (plumpness - 1) * bellyWeight);
-      const liftedPoint = add(plan.tail.base, rotate(subtract(point, plan.tail.base), -tailLift));
+      const liftedPoint = add(plan.tail.base, rotatePoint(subtract(point, plan.tail.base), -tailLift));
       return { ...control, point: index === controls.length - 1 ? liftedPoint : point };
     });
     const billCorner: ControlPoint = { point: add(profile.billBase, [0, (sign * bill.depth) / 2]), isCorner: false };

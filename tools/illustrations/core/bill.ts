@@ -1,6 +1,6 @@
 import type { Anatomy, Frame } from './anatomy';
 import { BILL_SHAPES } from './billShapes';
-import { add, getDirection, outlineEllipse, parseSpline, rotate } from './geometry';
+import { add, getDirection, outlineEllipse, parseSpline, rotatePoint } from './geometry';
 import { drawMark, type Surface } from './marks';
 import { darken, fillPolygons, isDark, lighten, strokeLines, type Canvas } from './svg';
 import type { Figure, Mark, Point } from './types';
@@ -24,7 +24,11 @@ export function drawBill(canvas: Canvas, figure: Figure, anatomy: Anatomy) {
   const origin = anatomy.head(anatomy.billBase);
   const angle = (figure.plan.head.tilt ?? 0) - (anatomy.isFrontFacing ? 90 : 0);
   const frame: Frame = ([x, y]) =>
-    add(origin, rotate([-x * length, y * depth + curve * length * Math.max(0, x) ** 2.3], angle), anatomy.headRadius);
+    add(
+      origin,
+      rotatePoint([-x * length, y * depth + curve * length * Math.max(0, x) ** 2.3], angle),
+      anatomy.headRadius,
+    );
   const surface: Surface = { frame, flow: () => getDirection(frame([1, 0]), origin), widthUnit: 1 };
   if (anatomy.isFrontFacing) {
     const polygon = parseSpline('0,0 0.35,-0.5 1,0! 0.35,0.5', true).map(frame);

@@ -7,7 +7,7 @@ import {
   outlineEllipse,
   outlineStroke,
   parseSpline,
-  rotate,
+  rotatePoint,
   sampleRange,
 } from './geometry';
 import { paintOutline } from './marks';
@@ -84,7 +84,7 @@ export function drawCrest(canvas: Canvas, { crest }: Figure, { head, headRadius 
   const { color, tip, length, angle, spread = 14, count = 7, position = [0.1, -0.6] } = crest;
   const feathers = sampleRange(count, (t, rank) => {
     const base = add(position, [0.5 - t, 0.2 - 0.2 * t], 0.6);
-    const offset = rotate([length * (0.75 + 0.25 * Math.sin(2 * t)), 0], -angle - (t - 0.5) * spread);
+    const offset = rotatePoint([length * (0.75 + 0.25 * Math.sin(2 * t)), 0], -angle - (t - 0.5) * spread);
     return { base: head(base), tip: head(add(position, offset)), width: headRadius * 0.3, taper: 4, bow: 0.04, rank };
   });
   return drawFeathers(canvas, feathers, { color, tip });

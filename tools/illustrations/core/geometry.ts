@@ -17,7 +17,7 @@ export function getDirection(from: Point, to: Point): Point {
   return length === 0 ? [1, 0] : [(to[0] - from[0]) / length, (to[1] - from[1]) / length];
 }
 
-export function rotate([x, y]: Point, degrees: number): Point {
+export function rotatePoint([x, y]: Point, degrees: number): Point {
   const radians = (degrees * Math.PI) / 180;
   return [x * Math.cos(radians) - y * Math.sin(radians), x * Math.sin(radians) + y * Math.cos(radians)];
 }
@@ -94,7 +94,7 @@ export const smoothPoints = (points: Point[], isClosed = false) =>
   );
 
 /** Returns `count` points at equal arc-length intervals. */
-export function resample(points: Point[], count: number): Point[] {
+export function resamplePoints(points: Point[], count: number): Point[] {
   const lengths = points.map((point, index) => getDistance(point, getItem(points, index - 1)));
   const totalLength = lengths.reduce((sum, length) => sum + length, 0);
   let index = 1;
@@ -113,7 +113,7 @@ export const getLength = (points: Point[]) =>
 
 /** Returns the outline of a stroke whose width follows `widths` from start to end. */
 export function outlineStroke(line: Point[], widths: readonly number[]): Point[] {
-  const points = resample(line, Math.max(line.length, widths.length * 2));
+  const points = resamplePoints(line, Math.max(line.length, widths.length * 2));
   const getSide = (sign: number) =>
     points.map((point, index) => {
       const normal = getNormal(getDirection(getItem(points, index - 1), getItem(points, index + 1)));
@@ -126,7 +126,7 @@ export const getSpindleWidths = (width: number) => sampleRange(11, (t) => width 
 
 export const outlineEllipse = (center: Point, radiusX: number, radiusY = radiusX, degrees = 0, count = 33): Point[] =>
   sampleRange(count, (t) =>
-    add(center, rotate([radiusX * Math.cos(2 * Math.PI * t), radiusY * Math.sin(2 * Math.PI * t)], degrees)),
+    add(center, rotatePoint([radiusX * Math.cos(2 * Math.PI * t), radiusY * Math.sin(2 * Math.PI * t)], degrees)),
   );
 
 export function getBounds(points: Point[]): Bounds {

@@ -8,7 +8,7 @@ import {
   outlineStroke,
   parsePoints,
   parseSpline,
-  resample,
+  resamplePoints,
   sampleRange,
   subtract,
 } from './geometry';
@@ -100,7 +100,7 @@ export function drawLegs(canvas: Canvas, figure: Figure): { svg: string; feet: P
         add(interpolatePoint(heel, foot, 0.15 + t * 0.78), getNormal(direction), -side * thickness),
       ),
     );
-    const thighLine = resample([hip, heel, foot], 41).slice(0, Math.max(2, Math.round(feathering * 41)));
+    const thighLine = resamplePoints([hip, heel, foot], 41).slice(0, Math.max(2, Math.round(feathering * 41)));
     const thighWidth = legs.thighWidth ?? thickness * 4;
     const thighOutline = outlineStroke(thighLine, [
       thighWidth,

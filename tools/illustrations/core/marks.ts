@@ -1,5 +1,13 @@
 import type { Flow, Frame } from './anatomy';
-import { add, getLength, getSpindleWidths, outlineEllipse, outlineStroke, parseSpline, resample } from './geometry';
+import {
+  add,
+  getLength,
+  getSpindleWidths,
+  outlineEllipse,
+  outlineStroke,
+  parseSpline,
+  resamplePoints,
+} from './geometry';
 import { drawPattern } from './patterns';
 import { fillPolygons, type Canvas } from './svg';
 import type { Mark, PaintStyle, Point, Shape } from './types';
@@ -19,7 +27,7 @@ const EDGES = {
 };
 
 function outlineShape({ polygon, stroke, width = 1, ellipse, box }: Shape, { frame, widthUnit }: Surface): Point[] {
-  if (polygon) return resample(parseSpline(polygon, true), 240).map(frame);
+  if (polygon) return resamplePoints(parseSpline(polygon, true), 240).map(frame);
   if (stroke) {
     const widths = Array.isArray(width) ? width : getSpindleWidths(width);
     return outlineStroke(
@@ -30,7 +38,7 @@ function outlineShape({ polygon, stroke, width = 1, ellipse, box }: Shape, { fra
   if (ellipse) return outlineEllipse([ellipse[0], ellipse[1]], ellipse[2], ellipse[3], ellipse[4]).map(frame);
   if (!box) throw new Error('A mark needs one of polygon, stroke, ellipse and box');
   const [minX, minY, maxX, maxY] = box;
-  return resample(
+  return resamplePoints(
     [
       [minX, minY],
       [maxX, minY],
@@ -45,7 +53,7 @@ function outlineShape({ polygon, stroke, width = 1, ellipse, box }: Shape, { fra
 /** Displaces alternate outline points along the flow, which serrates the edges that cross the feathers. */
 export function serrateOutline({ random }: Canvas, outline: Point[], flow: Flow, raggedness: number): Point[] {
   const pointCount = Math.max(12, Math.round(getLength(outline) / 1.9));
-  return resample(outline, pointCount).map((point, index) =>
+  return resamplePoints(outline, pointCount).map((point, index) =>
     add(point, flow(point), 1.5 * raggedness * random() ** 2.5 * (index % 2 ? 1 : -1)),
   );
 }

@@ -6,7 +6,7 @@ import {
   getNormal,
   outlineEllipse,
   outlineStroke,
-  rotate,
+  rotatePoint,
   sampleRange,
 } from './geometry';
 import type { Random } from './random';
@@ -77,7 +77,7 @@ const ELEMENTS: Record<PatternKind, PatternElement> = {
   mottling: {
     spacing: 14,
     getOutline: (weight, random) =>
-      sampleRange(8, (t) => rotate([random(2, 6.5) * weight, 0], t * 315)).map(([x, y]) => [x * 1.4, y * 0.8]),
+      sampleRange(8, (t) => rotatePoint([random(2, 6.5) * weight, 0], t * 315)).map(([x, y]) => [x * 1.4, y * 0.8]),
   },
 };
 
@@ -98,7 +98,7 @@ export function drawPattern({ random }: Canvas, polygon: Point[], flow: Flow, pa
   const { size = 1, density = 1, weight = 1, opacity = 0.9 } = pattern;
   const { spacing, getOutline } = ELEMENTS[pattern.kind];
   const elements = scatterPoints(polygon, (spacing * size) / Math.sqrt(density), random).map((center) => {
-    const direction = rotate(flow(center), random(-7, 7));
+    const direction = rotatePoint(flow(center), random(-7, 7));
     const scale = size * random(0.72, 1.2);
     return getOutline(weight, random).map(([x, y]) =>
       add(add(center, direction, x * scale), getNormal(direction), y * scale),

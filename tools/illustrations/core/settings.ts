@@ -8,7 +8,7 @@ import {
   outlineEllipse,
   outlineStroke,
   parseSpline,
-  rotate,
+  rotatePoint,
   samplePolyline,
   sampleRange,
   smoothPoints,
@@ -56,7 +56,7 @@ function drawSolid(
 }
 
 function drawLeaf(base: Point, degrees: number, length: number, width: number, color = LEAF): string {
-  const midrib = parseSpline('0,0 0.5,-0.06 1,0').map((point) => add(base, rotate(point, degrees), length));
+  const midrib = parseSpline('0,0 0.5,-0.06 1,0').map((point) => add(base, rotatePoint(point, degrees), length));
   const widths = sampleRange(13, (t) => width * Math.sin(Math.PI * t ** 0.75));
   return fillPolygons([outlineStroke(midrib, widths)], color) + strokeLines([midrib], darken(color, 0.3), 1, 0.6);
 }
@@ -82,7 +82,7 @@ function drawPerch({ canvas, anchor, slope }: Scene, width: number, foliage: 'le
     drawLeaf(samplePolyline(shoot, 0.55), -172, 54, 24, darken(LEAF, 0.12));
   const needles = sampleRange(70, (t, index) => {
     const base = samplePolyline(line, t * 0.3);
-    return [base, add(base, rotate([-canvas.random(26, 38), 0], canvas.random(25, 60) * (index % 2 ? 1 : -1)))];
+    return [base, add(base, rotatePoint([-canvas.random(26, 38), 0], canvas.random(25, 60) * (index % 2 ? 1 : -1)))];
   });
   const greenery = { leaves, needles: strokeLines(needles, '#557d58', 2.4), none: '' }[foliage];
   return {

@@ -1,6 +1,15 @@
 import type { Frame } from './anatomy';
 import { drawFeathers, type Feather } from './feathers';
-import { add, getDirection, getNormal, interpolate, interpolatePoint, rotate, sampleRange, subtract } from './geometry';
+import {
+  add,
+  getDirection,
+  getNormal,
+  interpolate,
+  interpolatePoint,
+  rotatePoint,
+  sampleRange,
+  subtract,
+} from './geometry';
 import { drawMark, type Surface } from './marks';
 import type { Canvas } from './svg';
 import type { Figure, TailShape } from './types';
@@ -19,7 +28,7 @@ const FEATHER_LENGTHS: Record<TailShape, (position: number) => number> = {
 export function drawTail(canvas: Canvas, figure: Figure) {
   const { base, tip, width, tipWidth = width, shape, spread = false } = figure.plan.tail;
   const { tailLength = 1, tailWidth = 1, tailLift = 0, tailShape = shape } = figure.proportions ?? {};
-  const end = add(base, rotate(subtract(tip, base), -tailLift), tailLength);
+  const end = add(base, rotatePoint(subtract(tip, base), -tailLift), tailLength);
   const direction = getDirection(base, end);
   const frame: Frame = ([x, y]) =>
     add(interpolatePoint(base, end, x), getNormal(direction), y * interpolate(width, tipWidth * tailWidth, x));
