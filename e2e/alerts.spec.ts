@@ -37,10 +37,12 @@ test('Acceptance 7: a rarity 10 km away sends a notification, and the inbox show
 
   await injectSighting(page, createSighting(ROSY_STARLING, position, 10));
 
-  await expect(getNotifications(page)).toHaveText([/Rarity: Rosy Starling/]);
+  await expect(getNotifications(page)).toHaveText([/Rarity: Rosenstare/]);
   await expect(page.getByRole('tab', { name: 'Profile, 1 unread alert' })).toBeVisible();
   await page.getByRole('button', { name: 'Alert inbox' }).click();
-  await expect(page.getByRole('button', { name: 'Rosenstare' })).toContainText(/New.*Testudden.*10\skm/);
+  await expect(page.getByTestId('alert-list').getByRole('button', { name: 'Rosenstare' })).toContainText(
+    /New.*Testudden.*10\skm/,
+  );
 });
 
 test('Acceptance 8: neither the same sighting again nor one 40 km away sends a notification', async ({ openApp }) => {
@@ -56,7 +58,7 @@ test('Acceptance 8: neither the same sighting again nor one 40 km away sends a n
 
   // Messages arrive in order, so this one's notification shows that the two before it sent none.
   await injectSighting(page, createSighting(BLUE_CHEEKED_BEE_EATER, position, 5));
-  await expect(getNotifications(page)).toHaveText([/Blue-cheeked Bee-eater/]);
+  await expect(getNotifications(page)).toHaveText([/Grön biätare/]);
   await page.getByRole('button', { name: 'Alert inbox' }).click();
   await expect(page.getByRole('button', { name: 'Testudden ·' })).toHaveText([/Grön biätare/, /Rosenstare/]);
 });
@@ -72,7 +74,7 @@ test('a rarity shared by one account alerts another, and the notification opens 
   await openLogForm(reporter, 'Rosenstare');
   await reporter.getByRole('switch', { name: 'Share with other birders' }).click();
   await saveForm(reporter);
-  await getNotifications(subscriber).filter({ hasText: 'Rosy Starling' }).click();
+  await getNotifications(subscriber).filter({ hasText: 'Rosenstare' }).click();
 
   await expectFocusedSighting(subscriber, 'Rosenstare');
   await expect(subscriber.getByRole('tab', { name: 'Profile', exact: true })).toBeVisible();
@@ -84,7 +86,7 @@ test('an alert in the cached inbox opens Explore offline, after a restart', asyn
   await enableAlerts(page);
   await injectSighting(page, createSighting(ROSY_STARLING, position, 10));
   await page.getByRole('button', { name: 'Alert inbox' }).click();
-  await expect(page.getByRole('button', { name: 'Rosenstare' })).toBeVisible();
+  await expect(page.getByTestId('alert-list').getByRole('button', { name: 'Rosenstare' })).toBeVisible();
   await dismissNotification(page);
 
   await page.route('**/alerts', (route) =>
@@ -92,7 +94,7 @@ test('an alert in the cached inbox opens Explore offline, after a restart', asyn
   );
   await page.reload();
   await expect(page.getByText('Could not check for new alerts.')).toBeVisible();
-  await page.getByRole('button', { name: 'Rosenstare' }).click();
+  await page.getByTestId('alert-list').getByRole('button', { name: 'Rosenstare' }).click();
 
   await expectFocusedSighting(page, 'Rosenstare');
 });
