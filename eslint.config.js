@@ -62,6 +62,11 @@ module.exports = defineConfig([
     },
   },
   {
+    // Metro does not bundle these, so they can read the environment in any way.
+    files: ['tools/**'],
+    rules: { 'expo/no-env-var-destructuring': 'off' },
+  },
+  {
     files: ['**/*.js'],
     languageOptions: { globals: { __dirname: 'readonly' } },
   },

@@ -3,6 +3,7 @@ import { addDays } from 'date-fns/addDays';
 import { toCalendarDate } from '../lib/dates';
 import { getListRow, logObservation, openLogForm, openTab, pickDate, saveForm } from './support/actions';
 import { expect, test } from './support/fixtures';
+import { openDialog } from './support/stateActions';
 
 test('Acceptance 1: a Great Tit logged at the current location starts the life list', async ({ openApp }) => {
   const page = await openApp({ device: { skipsIntroduction: false, locationPermission: 'undetermined' } });
@@ -110,4 +111,13 @@ test('quick log takes one tap to open and one for each of 40 species, offline', 
 
   await page.goto('/lists');
   await expect(getListRow(page, 'Life list')).toContainText('40 / 620');
+});
+
+test('a tap on the backdrop closes a sheet', async ({ openApp }) => {
+  const page = await openApp({ path: '/species' });
+  await openDialog(page, page.getByRole('button', { name: 'Rarity', exact: true }));
+
+  await page.touchscreen.tap(200, 100);
+
+  await expect(page.getByRole('dialog')).toBeHidden();
 });

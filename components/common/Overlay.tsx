@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, StyleSheet } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import Modal from 'react-native-modal';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -38,9 +38,15 @@ export function Overlay({ label, isVisible, position, onClose, children }: Overl
       animationOutTiming={durationMs}
       backdropTransitionInTiming={durationMs}
       backdropTransitionOutTiming={1}
-      backdropColor={colors.scrim}
+      customBackdrop={
+        <View
+          style={[styles.backdrop, { backgroundColor: colors.scrim }]}
+          onStartShouldSetResponder={() => true}
+          onResponderRelease={onClose}
+        />
+      }
       backdropOpacity={0.55}
-      onBackdropPress={onClose}
+
       onBackButtonPress={onClose}
       onAccessibilityEscape={onClose}
       onModalHide={reportHidden}
@@ -60,6 +66,7 @@ export function Overlay({ label, isVisible, position, onClose, children }: Overl
 
 const styles = StyleSheet.create({
   modal: { margin: 0 },
+  backdrop: { flex: 1 },
   content: { flex: 1, pointerEvents: 'box-none' },
   bottom: { justifyContent: 'flex-end' },
   center: { justifyContent: 'center' },

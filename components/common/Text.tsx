@@ -24,7 +24,7 @@ export function Text({ variant = 'body', color, isItalic, isCentered, style, ...
       {...textProps}
       style={[
         TEXT_STYLES[variant],
-        { color: colors[colorToken], flexShrink: 1 },
+        { color: colors[colorToken], flexShrink: 1, minWidth: 0 },
         isItalic && { fontFamily: FONTS.italic },
         isCentered && { textAlign: 'center' },
         style,

@@ -66,7 +66,7 @@ export const LOGGING_STATES: ScreenState[] = [
     name: 'logging/quick-log',
     path: '/quick-log',
     device: { sampleObservationCount: 100 },
-    async prepare(page, t) {
+    async prepare(page) {
       await page.getByRole('button', { name: /^Talgoxe/ }).click({ clickCount: 3 });
       await expect(page.getByRole('button', { name: /^Talgoxe.* 3$/ })).toBeVisible();
     },
