@@ -79,6 +79,7 @@ export async function readVersions(
   userId: string | null,
   ids: readonly string[],
 ): Promise<Map<string, RowVersion>> {
+  if (ids.length === 0) return new Map();
   const fields = { id: 'id', updatedAt: 'updated_at', syncState: 'sync_state', isCreation: 'is_creation' };
   const versions = await readRows<RowVersion>(reader, tableName, fields, userId, HAS_LISTED_ID, [JSON.stringify(ids)]);
   return new Map(versions.map((version) => [version.id, version]));
