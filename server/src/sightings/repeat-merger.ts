@@ -7,6 +7,7 @@ export class RepeatMerger {
   readonly sightings: NearbySighting[] = [];
   private readonly candidatesByKey = new Map<string, NearbySighting[]>();
 
+  /** Keeps the objects of `reports`, and changes their `count`. */
   addReports(reports: NearbySighting[]): void {
     for (const report of reports) {
       const key = `${report.speciesId} ${report.observedOn} ${report.placeName}`;
@@ -14,9 +15,8 @@ export class RepeatMerger {
       // A name alone does not identify a place: distant positions can be named after the same town.
       const original = candidates.find((candidate) => getDistanceKm(candidate, report) <= SAME_BIRD_DISTANCE_KM);
       if (!original) {
-        const sighting = { ...report };
-        this.sightings.push(sighting);
-        this.candidatesByKey.set(key, [...candidates, sighting]);
+        this.sightings.push(report);
+        this.candidatesByKey.set(key, [...candidates, report]);
       } else if (report.count !== null) {
         original.count = Math.max(original.count ?? 0, report.count);
       }
