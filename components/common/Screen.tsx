@@ -20,6 +20,8 @@ interface ScreenProps {
   title?: string;
   /** Buttons that float over the content, for a screen without a title. They must offer the way back. */
   floatingHeader?: ReactNode;
+  /** Appears between the floating buttons once the content's own heading has scrolled away. */
+  floatingTitle?: string;
   /** A form is closed with a cross; other screens have a back arrow. */
   isForm?: boolean;
   headerActions?: ReactNode;
@@ -35,6 +37,7 @@ interface ScreenProps {
 export function Screen({
   title,
   floatingHeader,
+  floatingTitle,
   isForm,
   headerActions,
   footer,
@@ -77,6 +80,13 @@ export function Screen({
         {floatingHeader ? (
           <View style={[styles.floatingHeader, { top: insets.top }, isScrolled && { backgroundColor }]}>
             {floatingHeader}
+            {isScrolled && (
+              <View aria-hidden style={styles.floatingTitle}>
+                <Text variant="heading" numberOfLines={1} maxFontSizeMultiplier={1.4}>
+                  {floatingTitle}
+                </Text>
+              </View>
+            )}
           </View>
         ) : null}
         {hasOwnScrolling ? (
@@ -118,6 +128,16 @@ const styles = StyleSheet.create({
     paddingTop: 18,
     paddingBottom: SPACING.gap,
     pointerEvents: 'box-none',
+  },
+  floatingTitle: {
+    position: 'absolute',
+    top: 18,
+    bottom: SPACING.gap,
+    left: 76,
+    right: 76,
+    alignItems: 'center',
+    justifyContent: 'center',
+    pointerEvents: 'none',
   },
   content: { gap: SPACING.gap, paddingHorizontal: SPACING.gutter, paddingBottom: SPACING.padding },
   footer: { gap: SPACING.gap, paddingHorizontal: SPACING.padding, paddingTop: SPACING.gap, paddingBottom: 12 },

@@ -165,6 +165,7 @@ export function SiteDetailScreen({ site }: { site: Site }) {
     <Screen
       hasOwnScrolling
       floatingHeader={<IconButton icon={ChevronLeft} label={t('common.back')} style={styles.back} onPress={goBack} />}
+      floatingTitle={site.name}
       footer={<SiteActions site={site} />}
     >
       <CardList

@@ -36,6 +36,7 @@ function SpeciesDetail({ species }: { species: Species }) {
   const goBack = useGoBack();
   const [isListSheetOpen, setIsListSheetOpen] = useState(false);
   const speciesId = species.id;
+  const name = useGetSpeciesName()(speciesId);
   const text = getSpeciesText(speciesId, useLanguage());
   const range = useMemo(() => loadSpeciesRange(species), [species]);
   const similarIds = getSimilarSpeciesIds(speciesId);
@@ -55,6 +56,7 @@ function SpeciesDetail({ species }: { species: Species }) {
   return (
     <Screen
       floatingHeader={floatingButtons}
+      floatingTitle={name}
       footer={
         <Button
           label={t('speciesDetail.tick')}
@@ -64,7 +66,7 @@ function SpeciesDetail({ species }: { species: Species }) {
       }
     >
       <View style={styles.figures}>
-        <FigurePager name={useGetSpeciesName()(speciesId)} illustrationKeys={species.illustrationKeys} />
+        <FigurePager name={name} illustrationKeys={species.illustrationKeys} />
       </View>
       <SpeciesFacts species={species} range={range} />
       <Card title={t('speciesDetail.identification')}>
