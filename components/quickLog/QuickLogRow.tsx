@@ -32,7 +32,15 @@ export function QuickLogRow({ speciesId, count, tickKind, onIncrement, onDecreme
     <SpeciesRow
       speciesId={speciesId}
       accessibilityHint={t('quickLog.addHint')}
-      subtitle={tickKind ? '' : findSpecies(speciesId)?.scientificName}
+      subtitle={
+        tickKind ? (
+          ''
+        ) : (
+          <Text variant="secondary" isItalic>
+            {findSpecies(speciesId)?.scientificName}
+          </Text>
+        )
+      }
       badges={
         tickKind && (
           <View style={styles.badgeLine}>
