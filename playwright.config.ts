@@ -10,6 +10,8 @@ export default defineConfig({
   fullyParallel: true,
   workers: 2,
   forbidOnly: true,
+  // A test that passes only on its retry is listed as flaky.
+  retries: process.env.CI ? 1 : 0,
   reporter: 'list',
   use: { ...BROWSER_OPTIONS, baseURL: PREVIEW_URL },
   webServer: PREVIEW_WEB_SERVER,
